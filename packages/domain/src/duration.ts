@@ -1,0 +1,33 @@
+/** Absorbs binary floating-point error, so that an exact decimal half always rounds up. */
+const ROUNDING_EPSILON = 1e-7;
+
+export function roundHalfUp(value: number): number {
+  return Math.round(value + ROUNDING_EPSILON);
+}
+
+interface DurationParts {
+  hours: number;
+  minutes: number;
+  seconds: number;
+}
+
+export function splitDuration(durationSec: number): DurationParts {
+  const wholeSeconds = roundHalfUp(durationSec);
+  return {
+    hours: Math.floor(wholeSeconds / 3600),
+    minutes: Math.floor(wholeSeconds / 60) % 60,
+    seconds: wholeSeconds % 60,
+  };
+}
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** `5:30` or `1:45:00` */
+export function formatDuration(durationSec: number): string {
+  const { hours, minutes, seconds } = splitDuration(durationSec);
+  return hours > 0
+    ? `${hours}:${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`
+    : `${minutes}:${padTwoDigits(seconds)}`;
+}

@@ -1,0 +1,21 @@
+/** `1 practice` or `3 practices` */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+/** Folds case, accents and apostrophes, so that `zoe oneil` matches `Zoë O’Neil`. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase()
+    .trim();
+}
+
+/** True when every word of `query` occurs in `text`, in any order. */
+export function matchesSearch(text: string, query: string): boolean {
+  const normalizedText = normalizeSearchText(text);
+  return normalizeSearchText(query)
+    .split(/\s+/)
+    .every((word) => normalizedText.includes(word));
+}
