@@ -1,0 +1,50 @@
+/** The production entry point: reads the settings and hands in the real integrations. */
+import { fileURLToPath } from 'node:url';
+import { createSmtpMailer } from './integrations/smtp-mailer';
+import { systemClock } from './integrations/system-clock';
+import { checkConnection } from './src/db/connect';
+import { openDatabase } from './src/db/database';
+import { registerWebApp } from './src/http/web-app';
+import { createLogger } from './src/log';
+import { createServer, exitWithError, listenUntilSignal } from './src/server';
+import {
+  coreVariables,
+  createSettings,
+  defineVariable,
+  hasProtocol,
+  loadEnvironment,
+  parseVariables,
+} from './src/settings';
+
+/** Relative to the bundle, apps/server/dist/main.js. */
+const WEB_DIRECTORY = fileURLToPath(new URL('../../mobile/dist/web', import.meta.url));
+
+const productionVariables = coreVariables.shape({
+  SMTP_URL: defineVariable('a URL like smtps://user:password@mail.example.com', (url) =>
+    hasProtocol(url, ['smtp:', 'smtps:']),
+  ),
+  MAIL_FROM: defineVariable('a sender like "Run Club <club@example.com>"', (sender) =>
+    sender.includes('@'),
+  ),
+});
+
+async function main(): Promise<void> {
+  const variables = parseVariables(productionVariables, loadEnvironment());
+  const settings = createSettings(variables);
+  await checkConnection(settings.databaseUrl);
+
+  const app = await createServer({
+    db: openDatabase(settings.databaseUrl),
+    log: createLogger(),
+    settings,
+    ports: {
+      clock: systemClock,
+      mailer: createSmtpMailer(variables.SMTP_URL, variables.MAIL_FROM),
+    },
+  });
+  await registerWebApp(app, WEB_DIRECTORY);
+  await listenUntilSignal(app, settings);
+  console.log(`Listening on ${settings.host}:${settings.port} as ${settings.publicUrl}`);
+}
+
+await main().catch(exitWithError);

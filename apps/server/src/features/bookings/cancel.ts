@@ -1,0 +1,26 @@
+import type { Input } from '@runclub/contract';
+import { checkCancellation } from '@runclub/domain/booking';
+import { type CallerContext, runInTransaction } from '../../context';
+import { Refusal } from '../../http/refusal';
+import { assertOwnAthlete } from '../athletes/ownership';
+import { loadBookingState, lockPractice } from './store';
+
+/** Idempotent, so that a retry after a lost reply is harmless. */
+export async function cancelBooking(context: CallerContext, key: Input<'cancel'>): Promise<void> {
+  assertOwnAthlete(context.caller, key.athleteId);
+
+  await runInTransaction(context, async ({ db, now }) => {
+    await lockPractice(db, key.practiceId);
+    const { status, startsAt } = await loadBookingState(db, key);
+    if (status === null || status === 'cancelled') return;
+
+    const refusal = checkCancellation({ status, startsAt }, now);
+    if (refusal) throw new Refusal(refusal);
+    await db
+      .updateTable('bookings')
+      .set({ reservation: 'released' })
+      .where('practice_id', '=', key.practiceId)
+      .where('athlete_id', '=', key.athleteId)
+      .execute();
+  });
+}

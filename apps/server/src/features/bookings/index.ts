@@ -1,0 +1,9 @@
+import type { bookingsContract } from '@runclub/contract/features/bookings';
+import type { Handlers } from '../../http/handler';
+import { bookPractice } from './book';
+import { cancelBooking } from './cancel';
+
+export const bookingHandlers: Handlers<typeof bookingsContract> = {
+  book: bookPractice,
+  cancel: cancelBooking,
+};

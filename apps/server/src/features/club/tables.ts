@@ -1,0 +1,9 @@
+import type { Generated } from 'kysely';
+
+export interface ClubTables {
+  club: {
+    is_singleton: Generated<boolean>;
+    name: string;
+    contact_email: string | null;
+  };
+}

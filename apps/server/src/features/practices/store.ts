@@ -1,0 +1,51 @@
+import type { PracticeSummary, ScheduledPractice } from '@runclub/contract/features/practices';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import type { Database, Tables } from '../../db/database';
+import { formatInstant } from '../../db/expressions';
+
+/** The statuses are literals, so that a prepared plan can use the partial index `bookings_spots`. */
+const OCCUPYING_BOOKINGS = sql`bookings
+  where bookings.practice_id = practices.id and bookings.status in ('booked', 'attended')`;
+
+/** The spots left at the `practices` row in scope. */
+export function selectSpotsLeft(): RawBuilder<number> {
+  return sql`greatest(0, practices.capacity - (select count(*) from ${OCCUPYING_BOOKINGS}))`;
+}
+
+/** Those of `athleteIds` who hold a spot at the `practices` row in scope. */
+export function selectBookedAthleteIds(athleteIds: string[]): RawBuilder<string[]> {
+  return sql`array(
+    select athlete_id from ${OCCUPYING_BOOKINGS} and bookings.athlete_id = any(${athleteIds}))`;
+}
+
+export function selectPracticeSummaries(
+  db: Database,
+): SelectQueryBuilder<Tables, 'practices', PracticeSummary> {
+  return db
+    .selectFrom('practices')
+    .select([
+      'practices.id',
+      'practices.title',
+      'practices.program',
+      formatInstant('practices.starts_at').as('startsAt'),
+      'practices.date',
+      'practices.time',
+      'practices.duration_min as durationMin',
+      'practices.location_text as locationText',
+      'practices.capacity',
+      selectSpotsLeft().as('spotsLeft'),
+      sql<boolean>`practices.cancelled_at is not null`.as('cancelled'),
+    ])
+    .orderBy('practices.date')
+    .orderBy('practices.starts_at')
+    .orderBy('practices.id');
+}
+
+export function selectScheduledPractices(
+  db: Database,
+  athleteIds: string[],
+): SelectQueryBuilder<Tables, 'practices', ScheduledPractice> {
+  return selectPracticeSummaries(db).select(
+    selectBookedAthleteIds(athleteIds).as('bookedAthleteIds'),
+  );
+}

@@ -1,0 +1,14 @@
+import type { CalendarDate } from '@runclub/domain/calendar';
+import type { WorkoutStep } from '@runclub/domain/workout';
+import type { Generated, JSONColumnType } from 'kysely';
+
+export interface WorkoutTables {
+  workouts: {
+    id: Generated<string>;
+    title: string;
+    week_start: CalendarDate;
+    date: CalendarDate | null;
+    steps: JSONColumnType<WorkoutStep[]>;
+    author_id: string | null;
+  };
+}

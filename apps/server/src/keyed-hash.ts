@@ -1,0 +1,9 @@
+import { createHmac } from 'node:crypto';
+import type { Settings } from './settings';
+
+/** An HMAC under the session secret. `purpose` keeps the hashes of different uses unrelated. */
+export function computeKeyedHash(settings: Settings, purpose: string, value: string): string {
+  return createHmac('sha256', settings.sessionSecret)
+    .update(`${purpose}\0${value}`)
+    .digest('base64url');
+}

@@ -1,0 +1,25 @@
+/** The outside world, as interfaces. An entry point hands in the implementations. */
+
+export interface Clock {
+  getNow(): Date;
+}
+
+export interface Mail {
+  to: string;
+  subject: string;
+  /** Plain text, so that users' text needs no escaping. */
+  text: string;
+}
+
+/** The mail server refused the message for good; a retry would fail too. */
+export class UndeliverableMailError extends Error {}
+
+export interface Mailer {
+  /** Rejects with UndeliverableMailError, or with any other error if a retry may succeed. */
+  send(mail: Mail): Promise<void>;
+}
+
+export interface Ports {
+  clock: Clock;
+  mailer: Mailer;
+}
