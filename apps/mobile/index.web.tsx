@@ -1,0 +1,21 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+import { createBrowserDevice } from './device/browser';
+import { ToastHost } from './device/browser/toast';
+import { App } from './src/app';
+import { createHttpBackend } from './src/backend/http-backend';
+
+const backend = createHttpBackend(window.location.origin);
+const device = createBrowserDevice();
+
+function Root(): ReactNode {
+  return (
+    <>
+      <App backend={backend} device={device} />
+      <ToastHost />
+    </>
+  );
+}
+
+registerRootComponent(Root);

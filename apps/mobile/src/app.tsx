@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { type Backend, BackendContext } from './backend/backend';
+import { CacheProvider } from './backend/cache-provider';
+import { SessionProvider } from './backend/session-provider';
+import { type Device, DeviceContext } from './device/device';
+import { Navigation } from './navigation/navigation';
+import { DialogProvider } from './ui/dialog';
+import { ThemeProvider } from './ui/theme-provider';
+
+interface AppProps {
+  backend: Backend;
+  device: Device;
+}
+
+export function App({ backend, device }: AppProps): ReactNode {
+  return (
+    <BackendContext value={backend}>
+      <DeviceContext value={device}>
+        <SafeAreaProvider>
+          <ThemeProvider>
+            <DialogProvider>
+              <CacheProvider>
+                <SessionProvider>
+                  <Navigation />
+                </SessionProvider>
+              </CacheProvider>
+            </DialogProvider>
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </DeviceContext>
+    </BackendContext>
+  );
+}

@@ -1,0 +1,22 @@
+import type { FunctionName, Input, Output } from '@runclub/contract';
+import type { ExportedFile } from '@runclub/contract/exported-file';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useDevice } from '../device/device';
+import { getErrorMessage } from './error-message';
+import { useApi } from './session';
+
+type ExportName = {
+  [Name in FunctionName]: Output<Name> extends ExportedFile ? Name : never;
+}[FunctionName];
+
+/** Calls a function that returns a file, and hands the file to the device. */
+export function useFileExport<Name extends ExportName>(
+  name: Name,
+): UseMutationResult<void, Error, Input<Name>> {
+  const api = useApi();
+  const { exportFile, showToast } = useDevice();
+  return useMutation({
+    mutationFn: async (input: Input<Name>) => exportFile(await api.call(name, input)),
+    onError: (error) => showToast({ kind: 'error', message: getErrorMessage(error) }),
+  });
+}

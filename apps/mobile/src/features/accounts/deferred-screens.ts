@@ -1,0 +1,2 @@
+export { NameScreen } from './name-screen';
+export { ProfileScreen } from './profile-screen';

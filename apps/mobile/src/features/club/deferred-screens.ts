@@ -1,0 +1,1 @@
+export { ClubDetailsScreen } from './club-details-screen';

@@ -1,0 +1,58 @@
+import { getWeekStart } from '@runclub/domain/calendar';
+import type { ReactNode } from 'react';
+import { useAccount } from '../../backend/session';
+import { useBackendQuery } from '../../backend/use-backend-query';
+import { useToday } from '../../backend/use-club-clock';
+import { Banner } from '../../ui/banner';
+import { ListCard } from '../../ui/card';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { PracticeRow } from '../practices/practice-row';
+import { PersonalWorkout } from '../workouts/personal-workout';
+import { NextPracticeCard } from './next-practice-card';
+
+/** Keeps the schedule and this week's workouts on the device, whether or not their tabs are opened. */
+function usePrefetchedTabs(): void {
+  const { permissions } = useAccount();
+  useBackendQuery('schedule', {});
+  useBackendQuery(
+    'listWeekWorkouts',
+    { weekStart: getWeekStart(useToday()) },
+    { enabled: permissions.train },
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  const { suspensionReason } = useAccount();
+  const query = useBackendQuery('home', {});
+  usePrefetchedTabs();
+
+  const home = query.data;
+  const [nextPractice, ...laterPractices] = home?.bookedPractices ?? [];
+
+  return (
+    <Screen query={query} skeletonHeights={[190, 300]}>
+      {suspensionReason !== null && (
+        <Banner
+          tone="danger"
+          message={`Your account is suspended, so you can’t post or book. Reason: ${suspensionReason}`}
+        />
+      )}
+      {home && <NextPracticeCard practice={nextPractice} />}
+      {home?.todaysWorkout && (
+        <Section title="Today’s workout">
+          <PersonalWorkout workout={home.todaysWorkout} />
+        </Section>
+      )}
+      {laterPractices.length > 0 && (
+        <Section title="Also booked">
+          <ListCard>
+            {laterPractices.map((practice) => (
+              <PracticeRow key={practice.id} practice={practice} showDay />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { EditPracticeScreen } from './edit-practice-screen';
+export { LaterPracticesScreen } from './later-practices-screen';
+export { NewPracticeScreen } from './new-practice-screen';

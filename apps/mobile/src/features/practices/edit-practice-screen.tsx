@@ -1,0 +1,64 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { PracticeDetail, SeriesScope } from '@runclub/contract/features/practices';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useBackendQuery } from '../../backend/use-backend-query';
+import { ChoiceField } from '../../forms/fields';
+import { useBackendForm } from '../../forms/use-backend-form';
+import { Button } from '../../ui/button';
+import { listOptions } from '../../ui/option';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { PracticeFields } from './practice-fields';
+
+const SCOPE_OPTIONS = listOptions<SeriesScope>({
+  one: 'This one',
+  following: 'This and the following',
+});
+
+function EditPracticeForm({ practice }: { practice: PracticeDetail }): ReactNode {
+  const navigation = useNavigation();
+  const { id, title, description, program, date, time, durationMin, locationText, capacity } =
+    practice;
+  const form = useBackendForm('updatePractice', {
+    defaultValues: {
+      practiceId: id,
+      scope: 'one',
+      title,
+      description,
+      program,
+      date,
+      time,
+      durationMin,
+      locationText,
+      capacity,
+    },
+    successMessage: 'Practice saved',
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <Screen
+      footer={
+        <Button label="Save" variant="primary" onPress={form.submit} isBusy={form.isSubmitting} />
+      }
+    >
+      {practice.hasFollowing && (
+        <ChoiceField control={form.control} name="scope" label="Change" options={SCOPE_OPTIONS} />
+      )}
+      <FormProvider {...form}>
+        <PracticeFields />
+      </FormProvider>
+      <Text variant="detail" color="muted">
+        Those who booked are told about a new time or place. Fewer spots removes nobody.
+      </Text>
+    </Screen>
+  );
+}
+
+export function EditPracticeScreen({
+  route,
+}: StaticScreenProps<{ practiceId: string }>): ReactNode {
+  const query = useBackendQuery('getPractice', { practiceId: route.params.practiceId });
+  return query.data ? <EditPracticeForm practice={query.data} /> : <Screen query={query} />;
+}

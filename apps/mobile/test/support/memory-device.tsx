@@ -1,0 +1,44 @@
+import type { ExportedFile } from '@runclub/contract/exported-file';
+import { TextInput } from 'react-native';
+import type { DateTimeInputProps, Device, KeyValueStore, Toast } from '../../src/device/device';
+
+function createMemoryStore(): KeyValueStore & { items: Map<string, string> } {
+  const items = new Map<string, string>();
+  return {
+    items,
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+function DateTimeInput({ label, value, onChange }: DateTimeInputProps) {
+  return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
+}
+
+export function createMemoryDevice() {
+  const toasts: Toast[] = [];
+  const exportedFiles: ExportedFile[] = [];
+  const reconnectListeners = new Set<() => void>();
+
+  const device = {
+    secureStorage: createMemoryStore(),
+    storage: createMemoryStore(),
+    showToast: (toast) => void toasts.push(toast),
+    subscribeToReconnect(listener) {
+      reconnectListeners.add(listener);
+      return () => void reconnectListeners.delete(listener);
+    },
+    pickFile: jest.fn(async () => null),
+    exportFile: async (file) => void exportedFiles.push(file),
+    openWebPage: jest.fn(async () => undefined),
+    DateTimeInput,
+  } satisfies Device;
+
+  return {
+    ...device,
+    toasts,
+    exportedFiles,
+    emitReconnect: () => reconnectListeners.forEach((listener) => listener()),
+  };
+}
