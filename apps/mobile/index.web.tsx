@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { createBrowserDevice } from './device/browser';
+import { registerServiceWorker } from './device/browser/service-worker';
 import { ToastHost } from './device/browser/toast';
 import { App } from './src/app';
 import { createHttpBackend } from './src/backend/http-backend';
@@ -19,3 +20,4 @@ function Root(): ReactNode {
 }
 
 registerRootComponent(Root);
+registerServiceWorker();

@@ -1,6 +1,8 @@
 /** The production entry point: reads the settings and hands in the real integrations. */
 import { fileURLToPath } from 'node:url';
+import { createExpoPushSender, expoPushVariables } from './integrations/expo-push-sender';
 import { createSmtpMailer } from './integrations/smtp-mailer';
+import { createStripePayments, stripeVariables } from './integrations/stripe-payments';
 import { systemClock } from './integrations/system-clock';
 import { checkConnection } from './src/db/connect';
 import { openDatabase } from './src/db/database';
@@ -19,14 +21,17 @@ import {
 /** Relative to the bundle, apps/server/dist/main.js. */
 const WEB_DIRECTORY = fileURLToPath(new URL('../../mobile/dist/web', import.meta.url));
 
-const productionVariables = coreVariables.shape({
-  SMTP_URL: defineVariable('a URL like smtps://user:password@mail.example.com', (url) =>
-    hasProtocol(url, ['smtp:', 'smtps:']),
-  ),
-  MAIL_FROM: defineVariable('a sender like "Run Club <club@example.com>"', (sender) =>
-    sender.includes('@'),
-  ),
-});
+const productionVariables = coreVariables
+  .concat(stripeVariables)
+  .concat(expoPushVariables)
+  .shape({
+    SMTP_URL: defineVariable('a URL like smtps://user:password@mail.example.com', (url) =>
+      hasProtocol(url, ['smtp:', 'smtps:']),
+    ),
+    MAIL_FROM: defineVariable('a sender like "Run Club <club@example.com>"', (sender) =>
+      sender.includes('@'),
+    ),
+  });
 
 async function main(): Promise<void> {
   const variables = parseVariables(productionVariables, loadEnvironment());
@@ -40,6 +45,8 @@ async function main(): Promise<void> {
     ports: {
       clock: systemClock,
       mailer: createSmtpMailer(variables.SMTP_URL, variables.MAIL_FROM),
+      payments: createStripePayments(variables),
+      push: createExpoPushSender(variables),
     },
   });
   await registerWebApp(app, WEB_DIRECTORY);

@@ -4,6 +4,7 @@ import { type Backend, BackendContext } from './backend/backend';
 import { CacheProvider } from './backend/cache-provider';
 import { SessionProvider } from './backend/session-provider';
 import { type Device, DeviceContext } from './device/device';
+import { OutboxProvider } from './features/attendance/outbox-provider';
 import { Navigation } from './navigation/navigation';
 import { DialogProvider } from './ui/dialog';
 import { ThemeProvider } from './ui/theme-provider';
@@ -22,7 +23,9 @@ export function App({ backend, device }: AppProps): ReactNode {
             <DialogProvider>
               <CacheProvider>
                 <SessionProvider>
-                  <Navigation />
+                  <OutboxProvider>
+                    <Navigation />
+                  </OutboxProvider>
                 </SessionProvider>
               </CacheProvider>
             </DialogProvider>

@@ -17,6 +17,9 @@ import { claimDemoDatabase, eraseDemoDatabase, seedEmptyDemoDatabase } from './d
 import { DEMO_EMAILS } from './demo/people';
 import { INBOX_PATH, registerInboxPage } from './inbox-page';
 import { createLocalMailer } from './local-mailer';
+import { registerLocalPaymentPage } from './local-payment-page';
+import { createLocalPayments } from './local-payments';
+import { createLocalPushSender } from './local-push-sender';
 import { registerMetro } from './metro';
 
 function createDevSettings(): Settings {
@@ -59,16 +62,19 @@ async function main(): Promise<void> {
   if (flags.reset) await eraseDemoDatabase(db);
 
   const mailer = createLocalMailer((mail) => console.log(`Mail to ${mail.to}: ${mail.subject}`));
+  const payments = createLocalPayments(settings);
+  const push = createLocalPushSender((message) => console.log(`Push: ${message.title}`));
   const dependencies: Dependencies = {
     db,
     log: createLogger(),
     settings,
-    ports: { clock: systemClock, mailer },
+    ports: { clock: systemClock, mailer, payments, push },
   };
   const app = await createServer(dependencies);
   await seedEmptyDemoDatabase(createContext(dependencies));
 
   registerInboxPage(app, mailer);
+  registerLocalPaymentPage(app, payments);
   await registerMetro(app, settings.publicUrl);
   await listenUntilSignal(app, settings);
   printInstructions(settings);

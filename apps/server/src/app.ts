@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { Dependencies } from './context';
+import { registerFeatureRoutes } from './features/routes';
 import { registerDispatcher } from './http/dispatcher';
 import { handleError } from './http/error-handler';
 import { NotFound } from './http/refusal';
@@ -35,6 +36,7 @@ export async function createApp(dependencies: Dependencies): Promise<FastifyInst
     return { status: 'ok' };
   });
   registerDispatcher(app, dependencies);
+  await registerFeatureRoutes(app, dependencies);
   app.all('/api/*', () => {
     throw new NotFound('function');
   });

@@ -1,4 +1,6 @@
 /** The outside world, as interfaces. An entry point hands in the implementations. */
+import type { PaymentProvider } from './features/billing/payment-provider';
+import type { PushSender } from './features/notices/push-sender';
 
 export interface Clock {
   getNow(): Date;
@@ -22,4 +24,8 @@ export interface Mailer {
 export interface Ports {
   clock: Clock;
   mailer: Mailer;
+  /** Null if the club takes no payments in the app. */
+  payments: PaymentProvider | null;
+  /** Null if push is not configured. */
+  push: PushSender | null;
 }

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Device } from '../../src/device/device';
 import { DateTimeInput } from './date-time-input';
 import { exportFile, pickFile } from './files';
+import { photos } from './photos';
+import { push } from './push';
 import { showToast } from './toast';
 
 export function createBrowserDevice(): Device {
@@ -17,6 +19,8 @@ export function createBrowserDevice(): Device {
     pickFile,
     exportFile,
     openWebPage: (url) => Promise.resolve(window.location.assign(url)),
+    photos,
+    push,
     DateTimeInput,
   };
 }

@@ -5,6 +5,8 @@ import { openBrowserAsync } from 'expo-web-browser';
 import type { Device } from '../../src/device/device';
 import { DateTimeInput } from './date-time-input';
 import { exportFile, pickFile } from './files';
+import { photos } from './photos';
+import { push } from './push';
 import { showToast } from './toast';
 
 export function createNativeDevice(serverUrl: string): Device {
@@ -29,6 +31,8 @@ export function createNativeDevice(serverUrl: string): Device {
     pickFile,
     exportFile,
     openWebPage: openBrowserAsync,
+    photos,
+    push,
     DateTimeInput,
   };
 }

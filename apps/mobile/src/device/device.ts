@@ -2,6 +2,8 @@ import type { ExportedFile } from '@runclub/contract/exported-file';
 import type { ComponentType } from 'react';
 import type { UploadContent } from '../backend/backend';
 import { createRequiredContext } from '../required-context';
+import type { PhotoLibrary } from './photos';
+import type { PushService } from './push';
 
 export interface KeyValueStore {
   getItem: (key: string) => Promise<string | null>;
@@ -42,6 +44,8 @@ export interface Device {
   exportFile: (file: ExportedFile) => Promise<void>;
   /** Opens an in-app browser on a phone, and leaves the app in a browser. */
   openWebPage: (url: string) => Promise<unknown>;
+  photos: PhotoLibrary;
+  push: PushService;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 }
 

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Activity from 'lucide-react-native/icons/activity';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import House from 'lucide-react-native/icons/house';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../backend/session';
@@ -14,6 +16,8 @@ const TABS = [
   { name: 'Home', icon: House, permission: 'account' },
   { name: 'Schedule', icon: CalendarDays, permission: 'account' },
   { name: 'Training', icon: Activity, permission: 'train' },
+  { name: 'Community', icon: MessagesSquare, permission: 'readWall' },
+  { name: 'Coach', icon: ClipboardCheck, permission: 'coach' },
 ] as const;
 
 interface TabButtonsProps {

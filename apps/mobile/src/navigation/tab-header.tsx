@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../backend/session';
+import { NoticesButton } from '../features/notices/notices-button';
 import { Avatar } from '../ui/avatar';
 import { Column, Row } from '../ui/layout';
 import { getColumnStyle } from '../ui/screen';
@@ -24,6 +25,7 @@ export function TabHeader({ title }: { title: string }): ReactNode {
           {title}
         </Text>
       </Column>
+      <NoticesButton />
       <Touchable
         aria-label="Profile"
         onPress={() => navigation.navigate('Profile')}

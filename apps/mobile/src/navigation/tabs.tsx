@@ -6,6 +6,7 @@ import { ScheduleScreen } from '../features/practices/schedule-screen';
 import { TrainingScreen } from '../features/training/training-screen';
 import { createThemedStyles, useIsWideWindow } from '../ui/theme';
 import { requirePermission } from './conditions';
+import { deferScreen } from './defer-screen';
 import { renderScreenBoundary } from './screen-boundary';
 import { TabButtons } from './tab-buttons';
 import { TabHeader } from './tab-header';
@@ -29,6 +30,12 @@ export const Tabs = createBottomTabNavigator({
     Home: { screen: HomeScreen, linking: '' },
     Schedule: { screen: ScheduleScreen, linking: 'schedule' },
     Training: { screen: TrainingScreen, linking: 'training', if: requirePermission('train') },
+    Community: {
+      screen: deferScreen('CommunityScreen'),
+      linking: 'community',
+      if: requirePermission('readWall'),
+    },
+    Coach: { screen: deferScreen('CoachScreen'), linking: 'coach', if: requirePermission('coach') },
   },
 });
 

@@ -5,6 +5,7 @@ export function createHomeFunctions(store: Store): MemoryFunctions {
     home: () => ({
       bookedPractices: store.practices.filter((practice) => practice.bookedAthleteIds.length > 0),
       todaysWorkout: store.workouts[0] ?? null,
+      unreadChats: 0,
     }),
   };
 }

@@ -1,6 +1,8 @@
 import type { ExportedFile } from '@runclub/contract/exported-file';
 import { TextInput } from 'react-native';
 import type { DateTimeInputProps, Device, KeyValueStore, Toast } from '../../src/device/device';
+import { createMemoryPhotos } from './memory-photos';
+import { createMemoryPush } from './memory-push';
 
 function createMemoryStore(): KeyValueStore & { items: Map<string, string> } {
   const items = new Map<string, string>();
@@ -32,6 +34,8 @@ export function createMemoryDevice() {
     pickFile: jest.fn(async () => null),
     exportFile: async (file) => void exportedFiles.push(file),
     openWebPage: jest.fn(async () => undefined),
+    photos: createMemoryPhotos(),
+    push: createMemoryPush(),
     DateTimeInput,
   } satisfies Device;
 

@@ -2,17 +2,45 @@ import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { AccountTables } from '../features/accounts/tables';
 import type { AthleteTables } from '../features/athletes/tables';
+import type { AttendanceTables } from '../features/attendance/tables';
+import type { BillingTables } from '../features/billing/tables';
 import type { BookingTables } from '../features/bookings/tables';
+import type { CalendarTables } from '../features/calendar/tables';
+import type { ChatTables } from '../features/chat/tables';
 import type { ClubTables } from '../features/club/tables';
+import type { FamilyTables } from '../features/families/tables';
+import type { GroupTables } from '../features/groups/tables';
+import type { LibraryTables } from '../features/library/tables';
+import type { MemberTables } from '../features/members/tables';
+import type { ModerationTables } from '../features/moderation/tables';
+import type { NoticeTables } from '../features/notices/tables';
 import type { PracticeTables } from '../features/practices/tables';
+import type { PrivacyTables } from '../features/privacy/tables';
+import type { ResultTables } from '../features/results/tables';
+import type { WaitlistTables } from '../features/waitlist/tables';
+import type { WallTables } from '../features/wall/tables';
 import type { WorkoutTables } from '../features/workouts/tables';
 import { createPreparingPool } from './preparing-pool';
 
 export type Tables = AccountTables &
   AthleteTables &
+  AttendanceTables &
+  BillingTables &
   BookingTables &
+  CalendarTables &
+  ChatTables &
   ClubTables &
+  FamilyTables &
+  GroupTables &
+  LibraryTables &
+  MemberTables &
+  ModerationTables &
+  NoticeTables &
   PracticeTables &
+  PrivacyTables &
+  ResultTables &
+  WaitlistTables &
+  WallTables &
   WorkoutTables;
 
 export type Database = Kysely<Tables>;

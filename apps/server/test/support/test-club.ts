@@ -14,6 +14,9 @@ import {
   type WorkoutFields,
 } from '../../dev/factories';
 import { createLocalMailer } from '../../dev/local-mailer';
+import { registerLocalPaymentPage } from '../../dev/local-payment-page';
+import { createLocalPayments } from '../../dev/local-payments';
+import { createLocalPushSender } from '../../dev/local-push-sender';
 import { createApp } from '../../src/app';
 import { createContext, runInTransaction } from '../../src/context';
 import { enrollMembers, type NewMember } from '../../src/features/accounts/enroll-members';
@@ -55,12 +58,16 @@ export async function startTestClub(database: TestDatabase, options: TestClubOpt
   };
   const logLines: string[] = [];
   const log = createLogger({ write: (line) => logLines.push(line) });
-  const dependencies = { db, settings, log, ports: { clock, mailer, ...options.ports } };
+  const payments = createLocalPayments(settings);
+  const push = createLocalPushSender();
+  const ports = { clock, mailer, payments, push, ...options.ports };
+  const dependencies = { db, settings, log, ports };
   const getContext = () => createContext(dependencies);
 
   await database.clear();
   await initializeClub(getContext());
   const app = await createApp(dependencies);
+  registerLocalPaymentPage(app, payments);
   await options.configureApp?.(app);
   const url = await app.listen({ host: settings.host, port: settings.port });
   settings.publicUrl = url;
@@ -72,6 +79,8 @@ export async function startTestClub(database: TestDatabase, options: TestClubOpt
     db,
     clock,
     mailer,
+    payments,
+    push,
     settings,
     logLines,
     getContext,

@@ -7,6 +7,7 @@ export interface Home {
   /** The family's booked practices that have not ended, soonest first. */
   bookedPractices: ScheduledPractice[];
   todaysWorkout: Workout | null;
+  unreadChats: number;
 }
 
 export const homeContract = {

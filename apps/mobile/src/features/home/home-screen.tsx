@@ -7,8 +7,14 @@ import { Banner } from '../../ui/banner';
 import { ListCard } from '../../ui/card';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { MembershipBanner } from '../billing/membership-banner';
+import { FamilyPrompts } from '../families/family-prompts';
+import { NextPlanSession } from '../library/next-plan-session';
+import { SetupChecklist } from '../members/setup-checklist';
+import { Announcements } from '../notices/announcements';
 import { PracticeRow } from '../practices/practice-row';
 import { PersonalWorkout } from '../workouts/personal-workout';
+import { HomeLinks } from './home-links';
 import { NextPracticeCard } from './next-practice-card';
 
 /** Keeps the schedule and this week's workouts on the device, whether or not their tabs are opened. */
@@ -23,7 +29,7 @@ function usePrefetchedTabs(): void {
 }
 
 export function HomeScreen(): ReactNode {
-  const { suspensionReason } = useAccount();
+  const { permissions, suspensionReason } = useAccount();
   const query = useBackendQuery('home', {});
   usePrefetchedTabs();
 
@@ -38,12 +44,17 @@ export function HomeScreen(): ReactNode {
           message={`Your account is suspended, so you can’t post or book. Reason: ${suspensionReason}`}
         />
       )}
+      <MembershipBanner />
+      {permissions.admin && <SetupChecklist />}
+      <FamilyPrompts />
       {home && <NextPracticeCard practice={nextPractice} />}
+      <Announcements />
       {home?.todaysWorkout && (
         <Section title="Today’s workout">
           <PersonalWorkout workout={home.todaysWorkout} />
         </Section>
       )}
+      {permissions.train && <NextPlanSession />}
       {laterPractices.length > 0 && (
         <Section title="Also booked">
           <ListCard>
@@ -53,6 +64,7 @@ export function HomeScreen(): ReactNode {
           </ListCard>
         </Section>
       )}
+      <HomeLinks unreadChats={home?.unreadChats ?? 0} />
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PracticeDetail } from '@runclub/contract/features/practices';
+import Activity from 'lucide-react-native/icons/activity';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useBackendMutation } from '../../backend/use-backend-mutation';
@@ -37,6 +39,17 @@ export function CoachActions({ practice }: { practice: PracticeDetail }): ReactN
   return (
     <Section title="Coaching">
       <ListCard>
+        <ListRow
+          icon={ClipboardCheck}
+          title="Roster and check-in"
+          onPress={() => navigation.navigate('Session', { practiceId })}
+        />
+        <ListRow
+          icon={Activity}
+          title="Choose workout"
+          subtitle={practice.workout?.title}
+          onPress={() => navigation.navigate('PracticeWorkout', { practiceId })}
+        />
         {!practice.cancelled && (
           <ListRow
             icon={Pencil}

@@ -9,6 +9,8 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { AdultBooking } from '../bookings/adult-booking';
+import { PracticeChatLink } from '../chat/practice-chat-link';
+import { MyGroup } from '../groups/my-group';
 import { PersonalWorkout } from '../workouts/personal-workout';
 import { CoachActions } from './coach-actions';
 import { PracticeFacts } from './practice-facts';
@@ -40,6 +42,8 @@ export function PracticeScreen({ route }: StaticScreenProps<{ practiceId: string
         </>
       )}
       {detail?.description ? <Text selectable>{detail.description}</Text> : null}
+      {detail && <MyGroup practice={detail} />}
+      {detail && <PracticeChatLink practice={detail} />}
       {detail && permissions.coach && <CoachActions practice={detail} />}
       {detail?.workout && (
         <Section title="Workout">

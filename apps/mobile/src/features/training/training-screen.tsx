@@ -1,6 +1,21 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { deferScreen } from '../../navigation/defer-screen';
+import { ViewSwitcher } from '../../ui/view-switcher';
 import { WeekWorkouts } from '../workouts/week-workouts';
 
-export function TrainingScreen(): ReactNode {
-  return <WeekWorkouts />;
+const LibraryScreen = deferScreen('LibraryScreen');
+
+const VIEW_LABELS = { workouts: 'Workouts', library: 'Library' };
+
+export function TrainingScreen({
+  route,
+}: StaticScreenProps<{ view?: keyof typeof VIEW_LABELS } | undefined>): ReactNode {
+  const isLibrary = route.params?.view === 'library';
+  return (
+    <>
+      <ViewSwitcher labels={VIEW_LABELS} view={isLibrary ? 'library' : 'workouts'} />
+      {isLibrary ? <LibraryScreen /> : <WeekWorkouts />}
+    </>
+  );
 }

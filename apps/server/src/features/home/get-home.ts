@@ -6,6 +6,7 @@ import { getScheduleEnd } from '@runclub/domain/practice';
 import { type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Caller, CallerContext } from '../../context';
+import { selectUnreadChatCount } from '../chat/unread';
 import { selectBookedAthleteIds, selectScheduledPractices } from '../practices/store';
 import { selectWorkouts } from '../workouts/store';
 
@@ -56,6 +57,7 @@ export async function getHome(context: CallerContext): Promise<Output<'home'>> {
     .selectNoFrom([
       selectBookedPractices(context).as('bookedPractices'),
       selectTodaysWorkout(context).as('todaysWorkout'),
+      selectUnreadChatCount(context).as('unreadChats'),
     ])
     .executeTakeFirstOrThrow();
   return { ...home, todaysWorkout: context.caller.permissions.train ? home.todaysWorkout : null };

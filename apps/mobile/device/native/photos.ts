@@ -1,0 +1,3 @@
+import type { PhotoLibrary } from '../../src/device/photos';
+
+export const photos: PhotoLibrary = {};

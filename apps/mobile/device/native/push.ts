@@ -1,0 +1,3 @@
+import type { PushService } from '../../src/device/push';
+
+export const push: PushService = {};

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function MembershipAdminSection(_props: { memberId: string }): ReactNode {
+  return null;
+}

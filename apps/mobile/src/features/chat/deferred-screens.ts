@@ -1,0 +1,1 @@
+export { PracticeChatScreen } from './practice-chat-screen';

@@ -1,0 +1,6 @@
+import type { PracticeDetail } from '@runclub/contract/features/practices';
+import type { ReactNode } from 'react';
+
+export function MyGroup(_props: { practice: PracticeDetail }): ReactNode {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { MembersScreen } from './members-screen';
+export { AdminLogScreen } from './admin-log-screen';

@@ -1,0 +1,2 @@
+export { ModerationScreen } from './moderation-screen';
+export { BlockedUsersScreen } from './blocked-users-screen';

@@ -1,0 +1,11 @@
+import { requirePermission } from '../../navigation/conditions';
+import { deferScreen } from '../../navigation/defer-screen';
+
+export const reportRoutes = {
+  Reports: {
+    screen: deferScreen('ReportsScreen'),
+    linking: 'coach/reports',
+    options: { title: 'Reports' },
+    if: requirePermission('coach'),
+  },
+};

@@ -1,0 +1,6 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+export function AthleteHistoryScreen(_props: StaticScreenProps<{ athleteId: string }>): ReactNode {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { ImportRosterScreen } from './import-roster-screen';

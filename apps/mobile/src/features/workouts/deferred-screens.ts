@@ -1,0 +1,2 @@
+export { WorkoutPlannerScreen } from './workout-planner-screen';
+export { PracticeWorkoutScreen } from './practice-workout-screen';

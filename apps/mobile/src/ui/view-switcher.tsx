@@ -1,0 +1,30 @@
+import { type NavigationProp, type ParamListBase, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { listOptions } from './option';
+import { getColumnStyle } from './screen';
+import { SegmentedControl } from './segmented-control';
+import { space } from './theme';
+
+interface ViewSwitcherProps<Name extends string> {
+  labels: Record<Name, string>;
+  view: Name;
+}
+
+/** Sits above a screen's views and sets its `view` param, so that each view has an address. */
+export function ViewSwitcher<Name extends string>({
+  labels,
+  view,
+}: ViewSwitcherProps<Name>): ReactNode {
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  return (
+    <View style={[getColumnStyle(), { paddingVertical: space.sm }]}>
+      <SegmentedControl
+        label="View"
+        options={listOptions(labels)}
+        value={view}
+        onChange={(value) => navigation.setParams({ view: value })}
+      />
+    </View>
+  );
+}

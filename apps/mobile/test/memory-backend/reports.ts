@@ -1,0 +1,5 @@
+import type { MemoryFunctions, Store } from './store';
+
+export function createReportFunctions(_store: Store): MemoryFunctions {
+  return {};
+}

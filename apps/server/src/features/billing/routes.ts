@@ -1,0 +1,4 @@
+import type { FastifyInstance } from 'fastify';
+import type { Dependencies } from '../../context';
+
+export function registerBillingRoutes(_app: FastifyInstance, _dependencies: Dependencies): void {}

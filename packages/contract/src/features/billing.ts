@@ -1,0 +1,3 @@
+import type { FeatureContract } from '../define';
+
+export const billingContract = {} as const satisfies FeatureContract;

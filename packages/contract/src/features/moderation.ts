@@ -1,0 +1,3 @@
+import type { FeatureContract } from '../define';
+
+export const moderationContract = {} as const satisfies FeatureContract;

@@ -1,0 +1,3 @@
+import type { FeatureContract } from '../define';
+
+export const reportsContract = {} as const satisfies FeatureContract;

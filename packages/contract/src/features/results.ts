@@ -1,0 +1,3 @@
+import type { FeatureContract } from '../define';
+
+export const resultsContract = {} as const satisfies FeatureContract;

@@ -1,0 +1,3 @@
+import type { FeatureContract } from '../define';
+
+export const rosterImportContract = {} as const satisfies FeatureContract;

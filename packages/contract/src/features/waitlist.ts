@@ -1,0 +1,3 @@
+import type { FeatureContract } from '../define';
+
+export const waitlistContract = {} as const satisfies FeatureContract;
