@@ -1,4 +1,26 @@
+import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { Refusal } from '../../http/refusal';
 
-/** Refuses with code `lastAdmin` if the member is the only claimed, unsuspended admin. Race-safe. */
-export async function assertNotLastAdmin(_transaction: Context, _memberId: string): Promise<void> {}
+const LAST_ADMIN = {
+  code: 'lastAdmin',
+  message: 'The club needs an admin. First give the role to someone who has claimed their account.',
+};
+
+/**
+ * Refuses with code `lastAdmin` if the member is the only claimed, unsuspended admin. Call it before
+ * taking any row lock: it holds a club-wide lock until the transaction ends, so that two admins who
+ * step down at once cannot each count the other.
+ */
+export async function assertNotLastAdmin({ db }: Context, memberId: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended('last-admin', 0))`.execute(db);
+  const admins = await db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.id')
+    .select('members.id')
+    .where('members.role', '=', sql.lit('admin'))
+    .where('users.suspension_reason', 'is', null)
+    .limit(2)
+    .execute();
+  if (admins.length === 1 && admins[0]?.id === memberId) throw new Refusal(LAST_ADMIN);
+}
