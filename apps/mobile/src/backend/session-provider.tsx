@@ -1,13 +1,14 @@
 import type { Output } from '@runclub/contract';
 import { ApiError } from '@runclub/contract/errors';
 import type { Account } from '@runclub/contract/features/accounts';
-import { useIsRestoring, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
 import { LaunchScreen } from '../ui/launch-screen';
 import { useBackend } from './backend';
 import { removeForbiddenQueries } from './offline-policy';
 import { getQueryKey, getQueryOptions } from './query-options';
 import { type Api, ApiContext, type Session, SessionContext } from './session';
+import { useStoredCache } from './use-stored-cache';
 import { useStoredToken } from './use-stored-token';
 
 /** Drops the clock reading, which changes with every fetch and would re-render every screen. */
@@ -18,8 +19,9 @@ function selectAccount({ clock: _clock, ...account }: Output<'me'>): Account {
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const backend = useBackend();
   const queryClient = useQueryClient();
-  const isRestoring = useIsRestoring();
-  const { isLoaded, token, saveToken, discardToken } = useStoredToken();
+  const { token: storedToken, saveToken, discardToken } = useStoredToken();
+  const isRestored = useStoredCache(storedToken);
+  const token = storedToken ?? null;
 
   const api = useMemo((): Api => {
     function handleError(error: unknown): never {
@@ -37,12 +39,12 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 
   const accountQuery = useQuery({
     ...getQueryOptions(api, 'me', {}),
-    enabled: token !== null,
+    enabled: isRestored && token !== null,
     select: selectAccount,
   });
   const account = (token !== null && accountQuery.data) || null;
   const permissions = account?.permissions;
-  const isSignedOut = isLoaded && !isRestoring && token === null;
+  const isSignedOut = isRestored && token === null;
 
   useEffect(() => {
     if (permissions || isSignedOut) removeForbiddenQueries(queryClient, permissions);

@@ -4,8 +4,8 @@ import { useDevice } from '../device/device';
 export const TOKEN_KEY = 'session-token';
 
 interface StoredToken {
-  isLoaded: boolean;
-  token: string | null;
+  /** Undefined while loading, and null while signed out. */
+  token: string | null | undefined;
   saveToken: (token: string) => Promise<void>;
   /** Ignores a token that was already replaced, so that a late 401 cannot end a newer session. */
   discardToken: (token: string) => Promise<void>;
@@ -37,5 +37,5 @@ export function useStoredToken(): StoredToken {
     [secureStorage],
   );
 
-  return { isLoaded: token !== undefined, token: token ?? null, saveToken, discardToken };
+  return { token, saveToken, discardToken };
 }
