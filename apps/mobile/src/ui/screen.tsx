@@ -60,20 +60,18 @@ export function ScreenFrame({ children, footer }: ScreenFrameProps): ReactNode {
   const isAboveTabBar = useContext(TabBarLayoutContext) !== undefined;
 
   return (
-    <View style={[styles.page, { paddingBottom: isAboveTabBar ? 0 : insets.bottom }]}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={headerHeight}
-        style={styles.page}
-      >
-        {children}
-        {footer ? (
-          <View style={styles.footer}>
-            <View style={[getColumnStyle(), styles.footerContent]}>{footer}</View>
-          </View>
-        ) : null}
-      </KeyboardAvoidingView>
-    </View>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight}
+      style={[styles.page, { marginBottom: isAboveTabBar ? 0 : insets.bottom }]}
+    >
+      {children}
+      {footer ? (
+        <View style={styles.footer}>
+          <View style={[getColumnStyle(), styles.footerContent]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
   );
 }
 
