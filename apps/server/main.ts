@@ -4,6 +4,7 @@ import { createExpoPushSender, expoPushVariables } from './integrations/expo-pus
 import { createSmtpMailer } from './integrations/smtp-mailer';
 import { createStripePayments, stripeVariables } from './integrations/stripe-payments';
 import { systemClock } from './integrations/system-clock';
+import { appLinkVariables, registerAppLinks } from './src/app-links';
 import { checkConnection } from './src/db/connect';
 import { openDatabase } from './src/db/database';
 import { registerWebApp } from './src/http/web-app';
@@ -22,6 +23,7 @@ import {
 const WEB_DIRECTORY = fileURLToPath(new URL('../../mobile/dist/web', import.meta.url));
 
 const productionVariables = coreVariables
+  .concat(appLinkVariables)
   .concat(stripeVariables)
   .concat(expoPushVariables)
   .shape({
@@ -49,6 +51,7 @@ async function main(): Promise<void> {
       push: createExpoPushSender(variables),
     },
   });
+  registerAppLinks(app, variables);
   await registerWebApp(app, WEB_DIRECTORY);
   await listenUntilSignal(app, settings);
   console.log(`Listening on ${settings.host}:${settings.port} as ${settings.publicUrl}`);

@@ -9,6 +9,8 @@
     <meta name="theme-color" content="#F6F5F2" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0F1114" media="(prefers-color-scheme: dark)" />
     <title>Run Club</title>
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon-512.png" />
     <link rel="preload" href="/fonts/inter-latin.woff2" as="font" type="font/woff2" crossorigin />
     <style>
       @font-face {
