@@ -1,4 +1,91 @@
-import type { Context } from '../../context';
+import { type Context, runInTransaction } from '../../context';
+import type { Database } from '../../db/database';
+import { matchAny } from '../../db/expressions';
+import { NotFound } from '../../http/refusal';
+import { lockFamilyBookings, releaseUncoveredBookings } from '../bookings/release';
+import { assertNotLastAdmin } from '../members/last-admin';
+import { queueNotice } from '../notices/queue-notice';
+import { eraseUserPhotos } from '../wall/erase-photos';
+import { eraseAthletes } from './erase-athletes';
+import { recordErasedEmail } from './erased-emails';
+
+/** Returns the member's email. The lock keeps a claim or an email change from overlapping. */
+async function lockMember(db: Database, memberId: string): Promise<string> {
+  const member = await db
+    .selectFrom('members')
+    .select('email')
+    .where('id', '=', memberId)
+    .forUpdate()
+    .executeTakeFirst();
+  if (!member) throw new NotFound('member');
+  // Waits for a child or a photo that the user is adding, and blocks any further one.
+  await db.selectFrom('users').select('id').where('id', '=', memberId).forUpdate().execute();
+  return member.email;
+}
+
+/** Returns the athletes' ids. Two guardians who leave at once must not each count on the other. */
+async function lockFamilyAthletes(db: Database, memberId: string): Promise<string[]> {
+  const childIds = db
+    .selectFrom('guardianships')
+    .select('athlete_id')
+    .where('guardian_id', '=', memberId);
+  const athletes = await db
+    .selectFrom('athletes')
+    .select('id')
+    .where((eb) => eb('member_id', '=', memberId).or('id', 'in', childIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  return athletes.map(({ id }) => id);
+}
+
+/** Passes each child who has another guardian to that guardian, and returns those links. */
+async function transferChildren(
+  db: Database,
+  memberId: string,
+  athleteIds: string[],
+): Promise<{ athleteId: string; guardianId: string }[]> {
+  await db.deleteFrom('guardianships').where('guardian_id', '=', memberId).execute();
+  return db
+    .updateTable('guardianships')
+    .set({ is_primary: true })
+    .where('athlete_id', '=', matchAny(athleteIds))
+    .returning(['athlete_id as athleteId', 'guardian_id as guardianId'])
+    .execute();
+}
+
+async function notifyRemainingGuardian(transaction: Context, guardianId: string): Promise<void> {
+  await queueNotice(transaction, {
+    kind: 'family',
+    userIds: [guardianId],
+    title: 'You are now the only guardian',
+    body: 'The other guardian has left the club. Check your child’s emergency phone and bookings.',
+    path: '/family',
+  });
+}
 
 /** Removes a member, claimed or not, and everything that names them. Opens or joins a transaction. */
-export async function eraseMember(_context: Context, _memberId: string): Promise<void> {}
+export async function eraseMember(context: Context, memberId: string): Promise<void> {
+  await runInTransaction(context, async (transaction) => {
+    const { db } = transaction;
+    await lockFamilyBookings(transaction, memberId);
+    await assertNotLastAdmin(transaction, memberId);
+    const email = await lockMember(db, memberId);
+    const athleteIds = await lockFamilyAthletes(db, memberId);
+
+    const transfers = await transferChildren(db, memberId, athleteIds);
+    const transferredIds = transfers.map(({ athleteId }) => athleteId);
+    await eraseAthletes(
+      transaction,
+      athleteIds.filter((id) => !transferredIds.includes(id)),
+    );
+    await eraseUserPhotos(transaction, memberId);
+    await db.deleteFrom('members').where('id', '=', memberId).execute();
+    await recordErasedEmail(transaction, email);
+
+    for (const guardianId of new Set(transfers.map((transfer) => transfer.guardianId))) {
+      await releaseUncoveredBookings(transaction, guardianId);
+      await notifyRemainingGuardian(transaction, guardianId);
+    }
+  });
+}

@@ -1,1 +1,5 @@
-export interface PrivacyTables {}
+export interface PrivacyTables {
+  erased_emails: {
+    email_hash: string;
+  };
+}

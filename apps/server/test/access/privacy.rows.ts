@@ -1,0 +1,12 @@
+import { type AccessRows, SIGNED_IN } from './access-row';
+
+export default {
+  deleteAccount: {
+    allowed: SIGNED_IN,
+    async arrange(club) {
+      await club.addUser({ role: 'admin' });
+      return {};
+    },
+  },
+  signOutEverywhere: { allowed: SIGNED_IN, arrange: () => ({}) },
+} satisfies AccessRows;
