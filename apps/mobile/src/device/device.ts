@@ -11,6 +11,10 @@ export interface KeyValueStore {
   removeItem: (key: string) => Promise<void>;
 }
 
+export interface ListableStore extends KeyValueStore {
+  getAllKeys: () => Promise<readonly string[]>;
+}
+
 export interface Toast {
   kind: 'success' | 'error';
   message: string;
@@ -34,7 +38,7 @@ export interface DateTimeInputProps {
 /** What the app needs from the phone or the browser. An entry point hands in the implementation. */
 export interface Device {
   secureStorage: KeyValueStore;
-  storage: KeyValueStore;
+  storage: ListableStore;
   showToast: (toast: Toast) => void;
   /** Calls `listener` when the network may have returned. Returns the unsubscribe function. */
   subscribeToReconnect: (listener: () => void) => () => void;

@@ -1,13 +1,14 @@
 import type { ExportedFile } from '@runclub/contract/exported-file';
 import { TextInput } from 'react-native';
-import type { DateTimeInputProps, Device, KeyValueStore, Toast } from '../../src/device/device';
+import type { DateTimeInputProps, Device, ListableStore, Toast } from '../../src/device/device';
 import { createMemoryPhotos } from './memory-photos';
 import { createMemoryPush } from './memory-push';
 
-function createMemoryStore(): KeyValueStore & { items: Map<string, string> } {
+function createMemoryStore(): ListableStore & { items: Map<string, string> } {
   const items = new Map<string, string>();
   return {
     items,
+    getAllKeys: async () => [...items.keys()],
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, value) => void items.set(key, value),
     removeItem: async (key) => void items.delete(key),

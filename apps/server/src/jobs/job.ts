@@ -7,6 +7,8 @@ export interface Job<Payload = void> {
   name: string;
   /** A UTC cron expression. The job must derive its work from the data, to catch up after downtime. */
   cron?: string;
+  /** The member whose data the payload holds. Erasing that member removes the job. */
+  getMemberId?(payload: Payload): string;
   run(context: Context, payload: Payload): Promise<void>;
 }
 
@@ -28,7 +30,14 @@ export async function enqueueJob<Payload>(
       ${job.name},
       ${JSON.stringify(payload ?? {})}::json,
       run_at := now() + make_interval(secs := ${delaySec}),
+      flags := ${job.getMemberId ? [job.getMemberId(payload)] : null},
       job_key := ${key ?? null},
       job_key_mode := 'preserve_run_at'
     )`.execute(db);
+}
+
+export async function removeMemberJobs(db: Database, memberId: string): Promise<void> {
+  await sql`
+    select from graphile_worker.complete_jobs(
+      array(select id from graphile_worker.jobs where flags ? ${memberId}))`.execute(db);
 }

@@ -10,6 +10,7 @@ interface QueuedMail extends Omit<Mail, 'to'> {
 
 export const sendMailJob: Job<QueuedMail> = {
   name: 'sendMail',
+  getMemberId: ({ memberId }) => memberId,
   async run({ db, log, ports }, { memberId, formerEmail, subject, text }) {
     const member = await db
       .selectFrom('members')
