@@ -1,1 +1,9 @@
-export interface AttendanceTables {}
+import type { Generated } from 'kysely';
+
+export interface AttendanceTables {
+  bookings: {
+    checked_out: Generated<boolean>;
+    /** The tap time of the mark that set `checked_out`. */
+    check_out_marked_at: Date | null;
+  };
+}
