@@ -14,26 +14,43 @@ export interface Job<Payload = void> {
 
 interface EnqueueOptions {
   delaySec?: number;
+  /** Jobs with a lower number run first. The default is 0. */
+  priority?: number;
   /** While a job with this key is waiting, enqueueing again keeps that job's start time. */
   key?: string;
 }
 
-/** Inside a transaction, the job is queued only if the transaction commits. */
-export async function enqueueJob<Payload>(
+/** Queues one job for each payload. Inside a transaction, only if the transaction commits. */
+export async function enqueueJobs<Payload>(
+  db: Database,
+  job: Job<Payload>,
+  payloads: Payload[],
+  { delaySec = 0, priority = 0, key }: EnqueueOptions = {},
+): Promise<void> {
+  const entries = payloads.map((payload) => ({
+    payload: payload ?? {},
+    flags: job.getMemberId && [job.getMemberId(payload)],
+  }));
+  await sql`
+    select from json_to_recordset(${JSON.stringify(entries)}) as entry (payload json, flags text[]),
+      graphile_worker.add_job(
+        ${job.name},
+        entry.payload,
+        flags := entry.flags,
+        priority := ${priority},
+        run_at := now() + make_interval(secs := ${delaySec}),
+        job_key := ${key ?? null},
+        job_key_mode := 'preserve_run_at'
+      )`.execute(db);
+}
+
+export function enqueueJob<Payload>(
   db: Database,
   job: Job<Payload>,
   payload: Payload,
-  { delaySec = 0, key }: EnqueueOptions = {},
+  options?: EnqueueOptions,
 ): Promise<void> {
-  await sql`
-    select from graphile_worker.add_job(
-      ${job.name},
-      ${JSON.stringify(payload ?? {})}::json,
-      run_at := now() + make_interval(secs := ${delaySec}),
-      flags := ${job.getMemberId ? [job.getMemberId(payload)] : null},
-      job_key := ${key ?? null},
-      job_key_mode := 'preserve_run_at'
-    )`.execute(db);
+  return enqueueJobs(db, job, [payload], options);
 }
 
 export async function removeMemberJobs(db: Database, memberId: string): Promise<void> {
