@@ -19,6 +19,7 @@ import { seedWall } from './wall';
 export async function seedDemoClub(context: Context): Promise<void> {
   await updateClub(context, { name: 'Riverside Runners', contactEmail: 'hello@example.com' });
   const people = await seedPeople(context);
+  await seedMembers(context, people);
   await seedPractices(context, people);
   await seedAttendance(context, people);
   await seedGroups(context, people);
@@ -31,5 +32,4 @@ export async function seedDemoClub(context: Context): Promise<void> {
   await seedNotices(context, people);
   await seedWaitlist(context, people);
   await seedBilling(context, people);
-  await seedMembers(context, people);
 }
