@@ -25,7 +25,7 @@ export async function createApp(dependencies: Dependencies): Promise<FastifyInst
   app.setNotFoundHandler(() => {
     throw new NotFound('page');
   });
-  await registerSecurityHeaders(app, settings);
+  registerSecurityHeaders(app, settings);
   await app.register(compress, {
     threshold: COMPRESSION_THRESHOLD_BYTES,
     globalDecompression: false,

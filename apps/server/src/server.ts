@@ -4,24 +4,50 @@ import { createApp } from './app';
 import { createContext, type Dependencies } from './context';
 import { migrateDatabase } from './db/migrate';
 import { initializeClub } from './features/club/initialize-club';
+import { registerConnectionDraining } from './http/connection-draining';
 import { startJobRunner } from './jobs/runner';
 import { StartupError } from './settings';
 
-/** Migrates, starts the job runner and builds the app. Closing the app stops all of it. */
+/** Below the 30 seconds after which process managers commonly send SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+/** Migrates and builds the app. Jobs run while the app listens, and closing it stops everything. */
 export async function createServer(dependencies: Dependencies): Promise<FastifyInstance> {
-  await mkdir(dependencies.settings.mediaDirectory, { recursive: true }).catch((error: Error) => {
+  const { db, settings } = dependencies;
+  await mkdir(settings.mediaDirectory, { recursive: true }).catch((error: Error) => {
     throw new StartupError(`MEDIA_DIR cannot be created: ${error.message}`);
   });
-  await migrateDatabase(dependencies.db);
+  await migrateDatabase(settings.databaseUrl);
   await initializeClub(createContext(dependencies));
 
   const app = await createApp(dependencies);
-  const stopJobRunner = await startJobRunner(dependencies);
+  registerConnectionDraining(app);
+
+  let stopJobRunner: (() => Promise<void>) | undefined;
+  app.addHook('onListen', (done) => {
+    stopJobRunner = startJobRunner(dependencies);
+    done();
+  });
   app.addHook('onClose', async () => {
-    await stopJobRunner();
-    await dependencies.db.destroy();
+    await stopJobRunner?.();
+    await db.destroy();
   });
   return app;
+}
+
+export function exitWithError(error: unknown): never {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}
+
+function closeServer(app: FastifyInstance): void {
+  setTimeout(() => {
+    app.log.error(
+      `Requests or jobs were still running after ${SHUTDOWN_TIMEOUT_MS} ms of shutdown`,
+    );
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
+  app.close().catch(exitWithError);
 }
 
 /** Listens until SIGINT or SIGTERM, then finishes the requests and jobs in flight. */
@@ -32,12 +58,5 @@ export async function listenUntilSignal(
   await app.listen({ host: address.host, port: address.port }).catch((error: Error) => {
     throw new StartupError(`Cannot listen on HOST and PORT: ${error.message}`);
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => void app.close());
-  }
-}
-
-export function exitWithError(error: unknown): never {
-  console.error(error instanceof StartupError ? error.message : error);
-  process.exit(1);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => closeServer(app));
 }

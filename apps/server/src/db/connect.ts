@@ -2,6 +2,8 @@ import pg from 'pg';
 import { StartupError } from '../settings';
 
 const CONNECTION_TIMEOUT_MS = 4000;
+/** Includes the wait for a free connection. */
+const POOL_CONNECTION_TIMEOUT_MS = 10_000;
 
 /** The URL without its password, which can also be a query parameter. */
 export function redactDatabaseUrl(databaseUrl: string): string {
@@ -22,14 +24,29 @@ export function createConnectionError(
   );
 }
 
-/** Opens one connection outside the pool, for use at startup. */
+function ignoreDisconnect(): void {
+  // An unhandled error event ends the process. A query on the connection fails with its own error.
+}
+
+/** Opens one connection outside any pool. */
 export async function connectClient(databaseUrl: string): Promise<pg.Client> {
   const client = new pg.Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
+  }).on('error', ignoreDisconnect);
   await client.connect();
   return client;
+}
+
+export function createPool(databaseUrl: string, options: pg.PoolConfig): pg.Pool {
+  return new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: POOL_CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    ...options,
+  })
+    .on('error', ignoreDisconnect)
+    .on('connect', (client) => client.on('error', ignoreDisconnect));
 }
 
 export async function checkConnection(databaseUrl: string): Promise<void> {

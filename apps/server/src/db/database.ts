@@ -20,6 +20,7 @@ import type { ResultTables } from '../features/results/tables';
 import type { WaitlistTables } from '../features/waitlist/tables';
 import type { WallTables } from '../features/wall/tables';
 import type { WorkoutTables } from '../features/workouts/tables';
+import { createPool } from './connect';
 import { createPreparingPool } from './preparing-pool';
 
 export type Tables = AccountTables &
@@ -45,29 +46,21 @@ export type Tables = AccountTables &
 
 export type Database = Kysely<Tables>;
 
-const POOL_SIZE = 10;
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const POOL_SIZE = 10;
+/** A new connection has to prepare every statement again, so a quiet club keeps its connections. */
+const IDLE_TIMEOUT_MS = 180_000;
+/** Frees a connection whose database host has stopped answering without closing it. */
+const QUERY_TIMEOUT_MS = 30_000;
 
 // By default pg parses `date` to local midnight and leaves `count(*)` a string.
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-function ignoreDisconnect(): void {
-  // The pool replaces the connection, and a query that was using it fails with its own error.
-}
-
-export function createPool(databaseUrl: string, size: number): pg.Pool {
-  return new pg.Pool({
-    connectionString: databaseUrl,
-    max: size,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-  })
-    .on('error', ignoreDisconnect)
-    .on('connect', (client) => client.on('error', ignoreDisconnect));
-}
-
 export function openDatabase(databaseUrl: string): Database {
-  const pool = createPreparingPool(createPool(databaseUrl, POOL_SIZE));
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const pool = createPool(databaseUrl, {
+    max: POOL_SIZE,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+  });
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: createPreparingPool(pool) }) });
 }

@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
-import { type Migration, Migrator, sql } from 'kysely';
-import type { Database } from './database';
+import { runMigrations } from 'graphile-worker';
+import { Kysely, type Migration, Migrator, PostgresDialect, sql } from 'kysely';
+import { connectClient, createPool } from './connect';
 
 /** The build copies this directory next to the server bundle. */
 const MIGRATIONS_DIRECTORY = new URL('./migrations/', import.meta.url);
@@ -12,17 +13,30 @@ async function readMigrations(): Promise<Record<string, Migration>> {
     const script = await readFile(new URL(fileName, MIGRATIONS_DIRECTORY), 'utf8');
     migrations[fileName] = {
       async up(db) {
-        // A prepared statement holds one command, and a DO block makes the script one command.
-        await sql.raw(`do $migration$ begin\n${script}\nend $migration$`).execute(db);
+        await sql.raw(script).execute(db);
       },
     };
   }
   return migrations;
 }
 
-/** Applies pending migrations in one transaction, under a lock that other servers wait for. */
-export async function migrateDatabase(db: Database): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: readMigrations } });
-  const { error } = await migrator.migrateToLatest();
-  if (error) throw error as Error;
+/**
+ * Updates the job queue's schema, then applies the pending migrations in one transaction.
+ * Servers that start together take turns. No query timeout applies.
+ */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const lockClient = await connectClient(databaseUrl);
+  const pool = createPool(databaseUrl, { max: 1 });
+  try {
+    await lockClient.query(`select pg_advisory_lock(hashtextextended('migrations', 0))`);
+    await runMigrations({ pgPool: pool });
+    const { error } = await new Migrator({
+      db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
+      provider: { getMigrations: readMigrations },
+    }).migrateToLatest();
+    if (error) throw error as Error;
+  } finally {
+    await pool.end();
+    await lockClient.end();
+  }
 }

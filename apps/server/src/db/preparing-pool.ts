@@ -15,10 +15,8 @@ export class DatabaseUnavailableError extends Error {
   }
 }
 
-function rethrowQueryError(error: Error): never {
-  const isQueryFault =
-    error instanceof pg.DatabaseError && !UNAVAILABLE_SQLSTATE.test(error.code ?? '');
-  throw isQueryFault ? error : new DatabaseUnavailableError(error);
+function isStatementError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && !UNAVAILABLE_SQLSTATE.test(error.code ?? '');
 }
 
 /** Adapts a pool for Kysely, which on its own has PostgreSQL parse and plan every query anew. */
@@ -34,18 +32,31 @@ export function createPreparingPool(pool: pg.Pool): PostgresPool {
     return statementNames.get(text);
   }
 
+  function wrapClient(client: pg.PoolClient): PostgresPoolClient {
+    /** Once set, a rollback fails at once, and the release closes the connection instead. */
+    let connectionError: DatabaseUnavailableError | undefined;
+
+    async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+      if (connectionError) throw connectionError;
+      try {
+        return await client.query({ name: getStatementName(text, values.length), text, values });
+      } catch (error) {
+        if (isStatementError(error)) throw error;
+        connectionError = new DatabaseUnavailableError(error as Error);
+        throw connectionError;
+      }
+    }
+
+    const release = (): void => client.release(connectionError);
+    // The cast drops Kysely's cursor overload, which is unreachable without a cursor option.
+    return { query, release } as unknown as PostgresPoolClient;
+  }
+
   return {
-    async connect() {
-      const client = await pool.connect().catch((error: Error) => {
+    connect: () =>
+      pool.connect().then(wrapClient, (error: Error) => {
         throw new DatabaseUnavailableError(error);
-      });
-      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-        client
-          .query({ name: getStatementName(text, values.length), text, values })
-          .catch(rethrowQueryError);
-      // The cast drops Kysely's cursor overload, which is unreachable without a cursor option.
-      return { query, release: () => client.release() } as unknown as PostgresPoolClient;
-    },
+      }),
     end: () => pool.end(),
   };
 }

@@ -1,13 +1,11 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 
 /** The web app keeps its token in browser storage, so no script but our own may run. */
-export async function registerSecurityHeaders(
-  app: FastifyInstance,
-  settings: Settings,
-): Promise<void> {
-  await app.register(helmet, {
+export function registerSecurityHeaders(app: FastifyInstance, settings: Settings): void {
+  // Built once. Fastify's helmet plugin would build and validate the policy on every request.
+  const setHeaders = helmet({
     strictTransportSecurity: settings.publicUrl.startsWith('https:'),
     contentSecurityPolicy: {
       useDefaults: false,
@@ -24,5 +22,8 @@ export async function registerSecurityHeaders(
         frameAncestors: ["'none'"],
       },
     },
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    setHeaders(request.raw, reply.raw, () => done());
   });
 }

@@ -1,4 +1,3 @@
-import { Logger, runMigrations } from 'graphile-worker';
 import { sql } from 'kysely';
 import { createScratchDatabase } from '../../dev/database-server';
 import { openDatabase } from '../../src/db/database';
@@ -10,8 +9,7 @@ export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
 export async function createTestDatabase() {
   const scratch = await createScratchDatabase();
   const db = openDatabase(scratch.url);
-  await migrateDatabase(db);
-  await runMigrations({ connectionString: scratch.url, logger: new Logger(() => () => {}) });
+  await migrateDatabase(scratch.url);
 
   const tables = (await db.introspection.getTables())
     .filter(
