@@ -1,0 +1,49 @@
+import type { Input, Output } from '@runclub/contract';
+import { type CallerContext, runInTransaction } from '../../context';
+import { NotFound } from '../../http/refusal';
+import { getContentPath } from '../moderation/content';
+import { listRecipientIds } from '../moderation/recipients';
+import { loadOriginalId } from '../moderation/retries';
+import { isVisibleTo } from '../moderation/visibility';
+import { queueNotice } from '../notices/queue-notice';
+
+export function addComment(
+  context: CallerContext,
+  { postId, text, requestId }: Input<'addComment'>,
+): Promise<Output<'addComment'>> {
+  return runInTransaction(context, async (transaction) => {
+    const { db, caller, now } = transaction;
+    const post = await db
+      .selectFrom('posts')
+      .select('author_id')
+      .where('id', '=', postId)
+      .where(isVisibleTo('posts', caller.id))
+      .executeTakeFirst();
+    if (!post) throw new NotFound('post');
+
+    const comment = await db
+      .insertInto('comments')
+      .values({
+        post_id: postId,
+        author_id: caller.id,
+        request_id: requestId,
+        text,
+        created_at: now,
+      })
+      .onConflict((conflict) => conflict.columns(['author_id', 'request_id']).doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!comment) return { id: await loadOriginalId(transaction, 'comments', requestId) };
+
+    // The notice has no name or text, because a later block or deletion could not recall a push.
+    await queueNotice(transaction, {
+      kind: 'comment',
+      userIds: await listRecipientIds(transaction, [post.author_id], 'readWall'),
+      title: 'New comment on your post',
+      body: 'Open your post to read it and reply.',
+      path: getContentPath('comment', postId),
+      gatherKey: `post_${postId}`,
+    });
+    return comment;
+  });
+}

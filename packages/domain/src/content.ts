@@ -1,0 +1,8 @@
+/** Content is what members write for each other: posts, comments and chat messages. */
+export const CONTENT_TYPES = ['post', 'comment', 'message'] as const;
+export type ContentType = (typeof CONTENT_TYPES)[number];
+
+/** `underReview` is set by reports and `hidden` by a coach. Only the author sees either. */
+export type Visibility = 'visible' | 'underReview' | 'hidden';
+
+export const MAX_CONTENT_LENGTH = 2000;
