@@ -1,1 +1,13 @@
-export interface FamilyTables {}
+import type { Generated } from 'kysely';
+
+export interface FamilyTables {
+  guardian_invitations: {
+    id: Generated<string>;
+    athlete_id: string;
+    proposed_by: string;
+    name: string;
+    email: string;
+    invitee_id: string | null;
+    created_at: Date;
+  };
+}
