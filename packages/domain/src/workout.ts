@@ -11,7 +11,13 @@ export const STEP_TYPE_LABELS: Record<StepType, string> = {
   cooldown: 'Cool-down',
 };
 
-/** Scales a workout's profile when the runner has no race time. */
+/** A step takes up to two of the 50 steps that a watch holds. */
+export const MAX_STEP_COUNT = 25;
+export const MAX_STEP_REPS = 50;
+export const MAX_STEP_DISTANCE_M = 100_000;
+export const MAX_STEP_DURATION_SEC = 8 * 3600;
+
+/** Previews a workout, and scales its profile when the runner has no race time. */
 export const SAMPLE_FIVE_K_SEC = 25 * 60;
 
 /** Exactly one of `distanceM` and `durationSec` is set. */
@@ -91,14 +97,61 @@ export function getWorkoutTotals(
   };
 }
 
-/** `400 m`, `2 km`, `90 s`, `10 min` or `2:30 min` */
-export function formatStepLength({ distanceM, durationSec }: WorkoutStep): string {
-  if (distanceM !== null) {
-    return distanceM % 1000 === 0 ? `${distanceM / 1000} km` : `${distanceM} m`;
+export const LENGTH_UNITS = ['m', 'km', 'mi', 's', 'min'] as const;
+type LengthUnit = (typeof LENGTH_UNITS)[number];
+
+/** In meters for a distance, and in seconds for a duration. */
+const UNIT_SIZES: Record<LengthUnit, number> = {
+  m: 1,
+  km: UNIT_METERS.km,
+  mi: UNIT_METERS.mile,
+  s: 1,
+  min: 60,
+};
+
+/** A step's distance or duration, as a coach writes it. */
+export interface StepLength {
+  amount: number;
+  unit: LengthUnit;
+}
+
+/** Rounds to whole meters or seconds. */
+export function convertStepLength({
+  amount,
+  unit,
+}: StepLength): Pick<WorkoutStep, 'distanceM' | 'durationSec'> {
+  const size = Math.round(amount * UNIT_SIZES[unit]);
+  return unit === 's' || unit === 'min'
+    ? { distanceM: null, durationSec: size }
+    : { distanceM: size, durationSec: null };
+}
+
+/** Track distances up to this are written in meters: 1500 m, not 1.5 km. */
+const MAX_TRACK_DISTANCE_M = 3200;
+
+/** The inverse of `convertStepLength`, in the unit that reads best. */
+export function getStepLength({ distanceM, durationSec }: WorkoutStep): StepLength {
+  if (distanceM === null) {
+    const seconds = durationSec ?? 0;
+    return seconds % 60 === 0
+      ? { amount: seconds / 60, unit: 'min' }
+      : { amount: seconds, unit: 's' };
   }
-  const seconds = durationSec ?? 0;
-  if (seconds % 60 === 0) return `${seconds / 60} min`;
-  return seconds < 120 ? `${seconds} s` : `${formatDuration(seconds)} min`;
+  const kilometerPrecisionM = distanceM > MAX_TRACK_DISTANCE_M ? 100 : 1000;
+  if (distanceM % kilometerPrecisionM === 0) return { amount: distanceM / 1000, unit: 'km' };
+
+  const nearestHalfMile: StepLength = {
+    amount: Math.round((2 * distanceM) / UNIT_SIZES.mi) / 2,
+    unit: 'mi',
+  };
+  if (convertStepLength(nearestHalfMile).distanceM === distanceM) return nearestHalfMile;
+  return { amount: distanceM, unit: 'm' };
+}
+
+/** `400 m`, `2 km`, `1 mi`, `90 s`, `10 min` or `2:30 min` */
+export function formatStepLength(step: WorkoutStep): string {
+  const { amount, unit } = getStepLength(step);
+  return unit === 's' && amount > 120 ? `${formatDuration(amount)} min` : `${amount} ${unit}`;
 }
 
 /** `6 × 400 m` or `10 min warm-up` */

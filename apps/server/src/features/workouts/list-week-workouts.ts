@@ -1,16 +1,13 @@
 import type { Input, Output } from '@runclub/contract';
-import { getWeekStart } from '@runclub/domain/calendar';
 import type { CallerContext } from '../../context';
-import { selectWorkouts } from './store';
+import { isWorkoutForFamily, selectWeekWorkouts } from './store';
 
 export async function listWeekWorkouts(
-  { db }: CallerContext,
-  input: Input<'listWeekWorkouts'>,
+  { db, caller }: CallerContext,
+  { weekStart }: Input<'listWeekWorkouts'>,
 ): Promise<Output<'listWeekWorkouts'>> {
-  const workouts = await selectWorkouts(db)
-    .where('week_start', '=', getWeekStart(input.weekStart))
-    .orderBy('date')
-    .orderBy('title')
+  const workouts = await selectWeekWorkouts(db, weekStart)
+    .where(isWorkoutForFamily(caller))
     .execute();
   return { workouts };
 }

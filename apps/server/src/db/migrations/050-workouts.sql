@@ -1,0 +1,1 @@
+create index workouts_author on workouts (author_id);
