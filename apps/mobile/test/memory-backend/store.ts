@@ -77,6 +77,7 @@ export function createStore(role: Role): Store {
       {
         id: createId(5),
         title: 'Long tempo',
+        program: null,
         weekStart: '2027-03-08',
         date: '2027-03-09',
         steps: [

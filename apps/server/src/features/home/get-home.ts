@@ -8,7 +8,7 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Caller, CallerContext } from '../../context';
 import { selectUnreadChatCount } from '../chat/unread';
 import { selectBookedAthleteIds, selectScheduledPractices } from '../practices/store';
-import { selectWorkouts } from '../workouts/store';
+import { isWorkoutForFamily, selectWorkouts } from '../workouts/store';
 
 const MAX_BOOKED_PRACTICES = 4;
 
@@ -47,6 +47,7 @@ function selectTodaysWorkout({ db, caller, today }: CallerContext): RawBuilder<W
   const datedToday = selectWorkouts(db)
     .where('week_start', '=', getWeekStart(today))
     .where('date', '=', today)
+    .where(isWorkoutForFamily(caller))
     .orderBy('title')
     .limit(1);
   return sql`coalesce(${jsonObjectFrom(ofBookedPractice)}, ${jsonObjectFrom(datedToday)})`;
