@@ -57,14 +57,19 @@ function checkNotStarted(startsAt: Date, now: Date): BookingRefusal | null {
     : { code: 'practiceStarted', message: 'This practice has already started' };
 }
 
+export function checkUpcoming(practice: BookablePractice, now: Date): BookingRefusal | null {
+  return practice.cancelled
+    ? { code: 'practiceCancelled', message: 'This practice was cancelled' }
+    : checkNotStarted(practice.startsAt, now);
+}
+
+function checkCapacity({ spotsLeft }: BookablePractice): BookingRefusal | null {
+  return spotsLeft > 0 ? null : { code: 'practiceFull', message: 'Practice full' };
+}
+
 /** The part of the booking rule that is the same for every athlete. */
 export function checkAvailability(practice: BookablePractice, now: Date): BookingRefusal | null {
-  if (practice.cancelled) {
-    return { code: 'practiceCancelled', message: 'This practice was cancelled' };
-  }
-  const startedRefusal = checkNotStarted(practice.startsAt, now);
-  if (startedRefusal) return startedRefusal;
-  return practice.spotsLeft > 0 ? null : { code: 'practiceFull', message: 'Practice full' };
+  return checkUpcoming(practice, now) ?? checkCapacity(practice);
 }
 
 /** The part of the booking rule that depends on the athlete. Ignores capacity and the clock. */
@@ -114,6 +119,32 @@ export function decideBooking(
 ): BookingDecision {
   const refusal = checkAvailability(practice, now);
   return refusal ? { refusal } : decideEligibility(practice, candidate);
+}
+
+/**
+ * The verdict that is shown before an attempt. Capacity is checked last, so `practiceFull` means
+ * that the athlete may join the waitlist.
+ */
+export function previewBooking(
+  practice: BookablePractice,
+  candidate: BookingCandidate,
+  now: Date,
+): { refusal: BookingRefusal | null; startsTrial: boolean } {
+  const decision = decideEligibility(practice, candidate);
+  const trial = candidate.memberships.find(
+    ({ id }) => !decision.refusal && id === decision.trialId,
+  );
+  return {
+    refusal: checkUpcoming(practice, now) ?? decision.refusal ?? checkCapacity(practice),
+    startsTrial: trial?.trialBookings.every(({ date }) => date > practice.date) ?? false,
+  };
+}
+
+/** A past-due membership blocks new bookings, but keeps the existing ones. */
+export function keepsBookings({ kind, memberships }: BookingCandidate): boolean {
+  return memberships
+    .filter(({ plan }) => kind === 'youth' || coversAdult(plan))
+    .some(({ status }) => status === 'trial' || status === 'active' || status === 'pastDue');
 }
 
 export function checkCancellation(

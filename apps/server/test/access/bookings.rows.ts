@@ -14,6 +14,7 @@ export default {
     refused: { lapsed: 'membershipInactive' },
     arrange: arrangeBookingKey,
   },
+  bookSeries: { allowed: ['member', 'lapsed'], arrange: arrangeBookingKey },
   cancel: {
     allowed: OWNER,
     async arrange(club, member) {

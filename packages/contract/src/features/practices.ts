@@ -24,6 +24,8 @@ export interface PracticeSummary {
 export interface ScheduledPractice extends PracticeSummary {
   /** The caller's own athletes who hold a spot. */
   bookedAthleteIds: string[];
+  /** Whether any of the caller's athletes is on the waitlist. */
+  isWaitlisted: boolean;
 }
 
 /** What the caller can do at one practice for one of their athletes. */
@@ -34,12 +36,19 @@ export interface BookingOption {
   action: 'book' | 'cancel';
   /** Why `action` would be refused now. */
   refusal: RefusalReason | null;
+  /** Counts from 1. Null unless the athlete is on the waitlist. */
+  waitlistPosition: number | null;
+  /** Whether a booking would be the first of a trial week. */
+  startsTrial: boolean;
+  /** Whether the schedule has other practices of the series that the athlete has not booked. */
+  canBookSeries: boolean;
 }
 
 export interface PracticeDetail extends PracticeSummary {
   description: string;
   /** Whether later practices of the same weekly series exist. */
   hasFollowing: boolean;
+  waitlistCount: number;
   workout: Workout | null;
   options: BookingOption[];
 }

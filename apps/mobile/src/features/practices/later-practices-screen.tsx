@@ -12,6 +12,7 @@ export function LaterPracticesScreen(): ReactNode {
   const practices = query.data?.practices.map((practice) => ({
     ...practice,
     bookedAthleteIds: [],
+    isWaitlisted: false,
   }));
 
   return (

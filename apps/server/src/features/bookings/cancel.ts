@@ -3,13 +3,15 @@ import { checkCancellation } from '@runclub/domain/booking';
 import { type CallerContext, runInTransaction } from '../../context';
 import { Refusal } from '../../http/refusal';
 import { assertOwnAthlete } from '../athletes/ownership';
+import { fillOpenSpots } from '../waitlist/fill-open-spots';
 import { loadBookingState, lockPractice } from './store';
 
 /** Idempotent, so that a retry after a lost reply is harmless. */
 export async function cancelBooking(context: CallerContext, key: Input<'cancel'>): Promise<void> {
   assertOwnAthlete(context.caller, key.athleteId);
 
-  await runInTransaction(context, async ({ db, now }) => {
+  await runInTransaction(context, async (transaction) => {
+    const { db, now } = transaction;
     await lockPractice(db, key.practiceId);
     const { status, startsAt } = await loadBookingState(db, key);
     if (status === null || status === 'cancelled') return;
@@ -22,5 +24,6 @@ export async function cancelBooking(context: CallerContext, key: Input<'cancel'>
       .where('practice_id', '=', key.practiceId)
       .where('athlete_id', '=', key.athleteId)
       .execute();
+    await fillOpenSpots(transaction, [key.practiceId]);
   });
 }

@@ -1,13 +1,13 @@
 /** Loads what the booking rule needs to know about athletes and the memberships that cover them. */
 import type { BookingCandidate, BookingMembership } from '@runclub/domain/booking';
 import type { TrialBooking } from '@runclub/domain/trial';
-import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database, Tables } from '../../db/database';
 import { matchAny } from '../../db/expressions';
 import { selectConsentVersion } from '../athletes/store';
 
 /** The adult, or a child's guardians, for the `athletes` row in scope. */
-const COVERING_MEMBER_IDS = sql`athletes.member_id
+export const COVERING_MEMBER_IDS = sql`athletes.member_id
   || array(select guardian_id from guardianships where athlete_id = athletes.id)`;
 
 /**
@@ -33,17 +33,16 @@ export function selectCoveringMemberships(): RawBuilder<BookingMembership[]> {
     from memberships where member_id = any(${COVERING_MEMBER_IDS}))`;
 }
 
-/** Serializes the bookings that share a trial, and orders them against membership changes. */
-export async function lockCoveringMemberships(db: Database, athleteIds: string[]): Promise<void> {
-  await sql`
-    select from memberships
-    where member_id = any(array(
-      select unnest(${COVERING_MEMBER_IDS}) from athletes where id = any(${athleteIds})))
-    order by id
-    for no key update`.execute(db);
+/** For the `athletes` row in scope. Consent is personal, so it is that of the user who books. */
+export function hasCurrentConsent(guardianId: string | Expression<string>): RawBuilder<boolean> {
+  return sql`athletes.kind = 'self' or (athletes.active and exists (
+    select from consents
+    where athlete_id = athletes.id and guardian_id = ${guardianId}
+      and withdrawn_at is null and text_version = ${selectConsentVersion()}
+  ))`;
 }
 
-/** Consent is personal, so it is checked for `guardianId`, the user who books. */
+/** `guardianId` is the user who books. */
 export function selectCandidates(
   db: Database,
   athleteIds: string[],
@@ -54,12 +53,31 @@ export function selectCandidates(
     .select([
       'id as athleteId',
       'kind',
-      sql<boolean>`kind = 'self' or (active and exists (
-        select from consents
-        where athlete_id = athletes.id and guardian_id = ${guardianId}
-          and withdrawn_at is null and text_version = ${selectConsentVersion()}
-      ))`.as('hasCurrentConsent'),
+      hasCurrentConsent(guardianId).as('hasCurrentConsent'),
       selectCoveringMemberships().as('memberships'),
     ])
     .where('id', '=', matchAny(athleteIds));
+}
+
+/** The member's own athlete and their children. */
+export async function listFamilyAthleteIds(db: Database, memberId: string): Promise<string[]> {
+  const athletes = await db
+    .selectFrom('athletes')
+    .select('id')
+    .where('member_id', '=', memberId)
+    .unionAll(
+      db.selectFrom('guardianships').select('athlete_id as id').where('guardian_id', '=', memberId),
+    )
+    .execute();
+  return athletes.map((athlete) => athlete.id);
+}
+
+/** Serializes the bookings that share a trial, and orders them against membership changes. */
+export async function lockCoveringMemberships(db: Database, athleteIds: string[]): Promise<void> {
+  await sql`
+    select from memberships
+    where member_id = any(array(
+      select unnest(${COVERING_MEMBER_IDS}) from athletes where id = any(${athleteIds})))
+    order by id
+    for no key update`.execute(db);
 }

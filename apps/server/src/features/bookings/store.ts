@@ -1,66 +1,113 @@
-/** Lock order, everywhere: practices by id, then memberships by id. */
-import type { BookablePractice, BookingStatus } from '@runclub/domain/booking';
-import { sql } from 'kysely';
-import type { Context } from '../../context';
-import type { Database } from '../../db/database';
+import type { BookablePractice, BookingCandidate, BookingStatus } from '@runclub/domain/booking';
+import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { CallerContext, Context } from '../../context';
+import type { Database, Tables } from '../../db/database';
 import { NotFound } from '../../http/refusal';
 import { selectSpotsLeft } from '../practices/store';
+import { selectCandidates } from './candidates';
+import { lockPractices, lockPracticesAndMemberships } from './locks';
 
 export interface BookingKey {
   practiceId: string;
   athleteId: string;
 }
 
-/** Count spots in a later statement: this one's snapshot predates the wait for the lock. */
-export async function lockPractice(db: Database, practiceId: string): Promise<void> {
-  await db
-    .selectFrom('practices')
-    .select('id')
-    .where('id', '=', practiceId)
-    .forNoKeyUpdate()
-    .execute();
+/** A practice, with the status of one athlete's booking for it. */
+interface BookingState extends BookablePractice {
+  status: BookingStatus | null;
 }
 
-/** The practice, with the status of one athlete's booking for it. */
-export async function loadBookingState(
+export function lockPractice(db: Database, practiceId: string): Promise<void> {
+  return lockPractices(db, [practiceId]);
+}
+
+/** Null if the athlete never booked the practice. */
+export function selectBookingStatus(
+  practiceId: string | Expression<string>,
+  athleteId: string | Expression<string>,
+): RawBuilder<BookingStatus | null> {
+  return sql`(
+    select status from bookings where practice_id = ${practiceId} and athlete_id = ${athleteId})`;
+}
+
+/** For the `bookings` row in scope. A cancelled practice keeps its participants. */
+export const IS_PARTICIPANT = sql<boolean>`(
+  bookings.status <> 'cancelled' or bookings.reservation = 'practiceCancelled')`;
+
+/** A count, because PostgreSQL may turn `exists` into a join over the athletes' whole history. */
+export function hasParticipant(
+  practiceId: Expression<string>,
+  athleteIds: string[],
+): RawBuilder<boolean> {
+  return sql`(
+    select count(*) from bookings
+    where practice_id = ${practiceId} and athlete_id = any(${athleteIds}) and ${IS_PARTICIPANT}
+  ) > 0`;
+}
+
+function selectBookingState(
   db: Database,
   { practiceId, athleteId }: BookingKey,
-): Promise<BookablePractice & { status: BookingStatus | null }> {
-  const state = await db
+): SelectQueryBuilder<Tables, 'practices', BookingState> {
+  return db
     .selectFrom('practices')
-    .select((eb) => [
+    .select([
       'program',
       'date',
       'starts_at as startsAt',
       sql<boolean>`cancelled_at is not null`.as('cancelled'),
       selectSpotsLeft().as('spotsLeft'),
-      eb
-        .selectFrom('bookings')
-        .select('status')
-        .whereRef('practice_id', '=', 'practices.id')
-        .where('athlete_id', '=', athleteId)
-        .as('status'),
+      selectBookingStatus(practiceId, athleteId).as('status'),
     ])
-    .where('id', '=', practiceId)
-    .executeTakeFirst();
-  if (!state) throw new NotFound('practice');
-  return state;
+    .where('id', '=', practiceId);
 }
 
-/** Creates the booking, or revives the athlete's cancelled one. */
+export function loadBookingState(db: Database, key: BookingKey): Promise<BookingState> {
+  return selectBookingState(db, key).executeTakeFirstOrThrow(() => new NotFound('practice'));
+}
+
+/** Takes the locks for booking one athlete, then loads all that the booking rule needs. */
+export async function lockBookingAttempt(
+  { db, caller }: CallerContext,
+  key: BookingKey,
+): Promise<BookingState & { candidate: BookingCandidate }> {
+  const athleteIds = [key.athleteId];
+  // Compiled first, so that other bookings do not wait on the lock for it.
+  const query = selectBookingState(db, key)
+    .select(jsonObjectFrom(selectCandidates(db, athleteIds, caller.id)).as('candidate'))
+    .compile();
+  await lockPracticesAndMemberships(db, { practiceIds: [key.practiceId], athleteIds });
+
+  const [state] = (await db.executeQuery(query)).rows;
+  if (!state) throw new NotFound('practice');
+  if (!state.candidate) throw new NotFound('athlete');
+  return { ...state, candidate: state.candidate };
+}
+
+/**
+ * Creates the booking or revives a cancelled one, and takes the athlete off the waitlist. Those
+ * who still wait become due for a notice of the next open spot.
+ */
 export async function holdSpot(
   { db, now }: Context,
   booking: BookingKey & { bookedBy: string | null; trialId: string | null },
 ): Promise<void> {
-  const columns = {
-    reservation: 'held',
-    booked_by: booking.bookedBy,
-    trial_membership_id: booking.trialId,
-    created_at: now,
-  } as const;
-  await db
-    .insertInto('bookings')
-    .values({ practice_id: booking.practiceId, athlete_id: booking.athleteId, ...columns })
-    .onConflict((conflict) => conflict.columns(['practice_id', 'athlete_id']).doUpdateSet(columns))
-    .execute();
+  const { practiceId, athleteId, bookedBy, trialId } = booking;
+  await sql`
+    with removed_entry as (
+      delete from waitlist_entries where practice_id = ${practiceId} and athlete_id = ${athleteId}
+    ),
+    reset_entries as (
+      update waitlist_entries set is_notified = false
+      where practice_id = ${practiceId} and athlete_id <> ${athleteId} and is_notified
+    )
+    insert into bookings
+      (practice_id, athlete_id, reservation, booked_by, trial_membership_id, created_at)
+    values (${practiceId}, ${athleteId}, 'held', ${bookedBy}, ${trialId}, ${now})
+    on conflict (practice_id, athlete_id) do update set
+      reservation = excluded.reservation,
+      booked_by = excluded.booked_by,
+      trial_membership_id = excluded.trial_membership_id,
+      created_at = excluded.created_at`.execute(db);
 }

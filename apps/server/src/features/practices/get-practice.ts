@@ -4,6 +4,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { CallerContext } from '../../context';
 import { NotFound } from '../../http/refusal';
 import { listBookingOptions } from '../bookings/booking-options';
+import { selectWaitlistCount } from '../waitlist/store';
 import { selectWorkouts } from '../workouts/store';
 import { selectPracticeSummaries } from './store';
 
@@ -15,6 +16,7 @@ export async function getPractice(
   const practice = await selectPracticeSummaries(db)
     .select((eb) => [
       'description',
+      selectWaitlistCount(practiceId).as('waitlistCount'),
       jsonObjectFrom(
         selectWorkouts(db).where('workouts.id', '=', sql.ref<string>('practices.workout_id')),
       ).as('workout'),

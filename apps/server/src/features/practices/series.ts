@@ -1,21 +1,17 @@
 import type { SeriesScope } from '@runclub/contract/features/practices';
-import type { Selectable } from 'kysely';
+import type { CalendarDate } from '@runclub/domain/calendar';
+import { getScheduleEnd, type Program } from '@runclub/domain/practice';
+import type { NoticePractice } from '@runclub/domain/practice-notices';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Context } from '../../context';
 import type { Database, Tables } from '../../db/database';
 import { NotFound } from '../../http/refusal';
+import { NOTICE_PRACTICE_COLUMNS } from './store';
 
-const LOCKED_COLUMNS = [
-  'id',
-  'title',
-  'program',
-  'starts_at',
-  'date',
-  'time',
-  'duration_min',
-  'location_text',
-  'cancelled_at',
-] as const;
-
-export type LockedPractice = Pick<Selectable<Tables['practices']>, (typeof LOCKED_COLUMNS)[number]>;
+interface LockedPractice extends NoticePractice {
+  program: Program;
+  cancelledAt: Date | null;
+}
 
 interface LockedSeries {
   selected: LockedPractice;
@@ -37,9 +33,28 @@ export async function lockSeries(
           .selectFrom('practices')
           .where('series_id', '=', target.select('series_id'))
           .where('date', '>=', target.select('date'));
-  const rows = await inScope.select(LOCKED_COLUMNS).orderBy('id').forNoKeyUpdate().execute();
+  const rows = await inScope
+    .select([...NOTICE_PRACTICE_COLUMNS, 'program', 'cancelled_at as cancelledAt'])
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
 
   const selected = rows.find((row) => row.id === practiceId);
   if (!selected) throw new NotFound('practice');
-  return { selected, practices: rows.filter((row) => row.cancelled_at === null) };
+  return { selected, practices: rows.filter((row) => row.cancelledAt === null) };
+}
+
+/** The practices in the series of `practiceId` that are on the schedule and have not started. */
+export function selectUpcomingSeries(
+  { db, now, today }: Context,
+  practiceId: string,
+): SelectQueryBuilder<Tables, 'practices', { id: string; date: CalendarDate }> {
+  const seriesId = db.selectFrom('practices').select('series_id').where('id', '=', practiceId);
+  return db
+    .selectFrom('practices')
+    .select(['id', 'date'])
+    .where('series_id', '=', seriesId)
+    .where('date', '>=', today)
+    .where('date', '<=', getScheduleEnd(today))
+    .where('starts_at', '>', now);
 }

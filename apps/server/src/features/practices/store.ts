@@ -3,6 +3,17 @@ import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database, Tables } from '../../db/database';
 import { formatInstant } from '../../db/expressions';
 
+/** The columns of a `NoticePractice`. */
+export const NOTICE_PRACTICE_COLUMNS = [
+  'id',
+  'title',
+  'date',
+  'time',
+  'starts_at as startsAt',
+  'duration_min as durationMin',
+  'location_text as locationText',
+] as const;
+
 /** The statuses are literals, so that a prepared plan can use the partial index `bookings_spots`. */
 const OCCUPYING_BOOKINGS = sql`bookings
   where bookings.practice_id = practices.id and bookings.status in ('booked', 'attended')`;
@@ -45,7 +56,10 @@ export function selectScheduledPractices(
   db: Database,
   athleteIds: string[],
 ): SelectQueryBuilder<Tables, 'practices', ScheduledPractice> {
-  return selectPracticeSummaries(db).select(
+  return selectPracticeSummaries(db).select([
     selectBookedAthleteIds(athleteIds).as('bookedAthleteIds'),
-  );
+    sql<boolean>`practices.id = any(array(
+      select practice_id from waitlist_entries where athlete_id = any(${athleteIds})
+    ))`.as('isWaitlisted'),
+  ]);
 }

@@ -1,0 +1,82 @@
+import type { Input, Output } from '@runclub/contract';
+import { formatPracticeLabel } from '@runclub/domain/practice-notices';
+import { subMinutes } from 'date-fns/subMinutes';
+import { sql } from 'kysely';
+import { type Context, runInTransaction } from '../../context';
+import { NotFound } from '../../http/refusal';
+import { IS_PARTICIPANT } from '../bookings/store';
+import { NOTICE_PRACTICE_COLUMNS } from '../practices/store';
+import { isInClubAudience } from './announcement-audience';
+import { queuePracticeNotice } from './practice-notices';
+import { type NewNotice, queueNotice } from './queue-notice';
+
+/** The same text within this time is a retry after a lost reply. */
+const RETRY_WINDOW_MIN = 10;
+
+type AuthorContext = Context & { caller: { id: string } };
+type AnnouncementNotice = Pick<NewNotice, 'kind' | 'body' | 'actorId' | 'announcementId'>;
+
+async function notifyClub(transaction: Context, notice: AnnouncementNotice): Promise<void> {
+  const users = await transaction.db
+    .selectFrom('users')
+    .select('id')
+    .where(isInClubAudience(sql.ref('users.id')))
+    .execute();
+  const userIds = users.map((user) => user.id).filter((id) => id !== notice.actorId);
+  await queueNotice(transaction, { ...notice, userIds, title: 'Club announcement', path: '/' });
+}
+
+async function notifyPractice(
+  transaction: Context,
+  practiceId: string,
+  notice: AnnouncementNotice,
+): Promise<void> {
+  const practice = await transaction.db
+    .selectFrom('practices')
+    .select(NOTICE_PRACTICE_COLUMNS)
+    .select(
+      sql<string[]>`array(
+        select athlete_id from bookings
+        where practice_id = practices.id and ${IS_PARTICIPANT})`.as('athleteIds'),
+    )
+    .where('id', '=', practiceId)
+    .executeTakeFirstOrThrow(() => new NotFound('practice'));
+  await queuePracticeNotice(
+    transaction,
+    { practiceId, athleteIds: practice.athleteIds },
+    { ...notice, title: `About ${formatPracticeLabel(practice, transaction.today)}` },
+  );
+}
+
+export function createAnnouncement(
+  context: AuthorContext,
+  { text, practiceId }: Input<'createAnnouncement'>,
+): Promise<Output<'createAnnouncement'>> {
+  return runInTransaction(context, async (transaction) => {
+    const { db, caller, now } = transaction;
+    const duplicate = await db
+      .selectFrom('announcements')
+      .select('id')
+      .where('author_id', '=', caller.id)
+      .where('created_at', '>', subMinutes(now, RETRY_WINDOW_MIN))
+      .where('practice_id', 'is not distinct from', practiceId ?? null)
+      .where('text', '=', text)
+      .executeTakeFirst();
+    if (duplicate) return duplicate;
+
+    const { id } = await db
+      .insertInto('announcements')
+      .values({ author_id: caller.id, practice_id: practiceId ?? null, text, created_at: now })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    const notice: AnnouncementNotice = {
+      kind: 'announcement',
+      body: text,
+      actorId: caller.id,
+      announcementId: id,
+    };
+    if (practiceId) await notifyPractice(transaction, practiceId, notice);
+    else await notifyClub(transaction, notice);
+    return { id };
+  });
+}
