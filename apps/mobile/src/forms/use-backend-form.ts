@@ -15,6 +15,8 @@ import { useDiscardGuard } from './use-discard-guard';
 interface BackendFormOptions<Name extends FunctionName> {
   defaultValues: DefaultValues<Input<Name>>;
   successMessage?: string;
+  /** Runs after validation. Resolving to false keeps the form and sends nothing. */
+  confirm?: (input: Input<Name>) => Promise<boolean>;
   onSuccess?: (output: Output<Name>, input: Input<Name>) => void;
 }
 
@@ -29,7 +31,7 @@ export interface BackendForm<Name extends FunctionName> extends UseFormReturn<In
  */
 export function useBackendForm<Name extends FunctionName>(
   name: Name,
-  { defaultValues, successMessage, onSuccess }: BackendFormOptions<Name>,
+  { defaultValues, successMessage, confirm, onSuccess }: BackendFormOptions<Name>,
 ): BackendForm<Name> {
   const schema: AnyObjectSchema = contract[name].input;
   const form = useForm<Input<Name>>({
@@ -43,6 +45,7 @@ export function useBackendForm<Name extends FunctionName>(
 
   async function send(input: Input<Name>): Promise<void> {
     try {
+      if (confirm && !(await confirm(input))) return;
       const output = await mutation.mutateAsync(input);
       form.reset(form.getValues());
       onSuccess?.(output, input);
