@@ -1,8 +1,11 @@
 /** Bundles the production entry point and the workspace packages that it imports into dist/. */
 import { cp, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 import manifest from './package.json' with { type: 'json' };
+
+/** Modules find these beside themselves, so they are copied beside the bundle. */
+const ASSET_DIRECTORIES = ['src/db/migrations', 'src/features/library/clips'];
 
 const outputDirectory = join(import.meta.dirname, 'dist');
 
@@ -16,6 +19,8 @@ await build({
   format: 'esm',
   external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@runclub/')),
 });
-await cp(join(import.meta.dirname, 'src/db/migrations'), join(outputDirectory, 'migrations'), {
-  recursive: true,
-});
+for (const directory of ASSET_DIRECTORIES) {
+  await cp(join(import.meta.dirname, directory), join(outputDirectory, basename(directory)), {
+    recursive: true,
+  });
+}
