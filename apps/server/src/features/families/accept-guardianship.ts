@@ -1,0 +1,21 @@
+import type { Input } from '@runclub/contract';
+import { type CallerContext, runInTransaction } from '../../context';
+import { recordConsent } from './consents';
+import { consumeInvitation } from './invitations';
+import { queueFamilyNotice } from './queue-family-notice';
+
+export async function acceptGuardianship(
+  context: CallerContext,
+  { invitationId, consentVersion }: Input<'acceptGuardianship'>,
+): Promise<void> {
+  await runInTransaction(context, async (transaction) => {
+    const { db, caller } = transaction;
+    const child = await consumeInvitation(transaction, invitationId);
+    await db
+      .insertInto('guardianships')
+      .values({ athlete_id: child.id, guardian_id: caller.id, is_primary: false })
+      .execute();
+    await recordConsent(transaction, child.id, consentVersion);
+    await queueFamilyNotice(transaction, 'accepted', [child.firstGuardianId]);
+  });
+}

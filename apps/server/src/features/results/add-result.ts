@@ -1,0 +1,19 @@
+import type { Input, Output } from '@runclub/contract';
+import { type CallerContext, runInTransaction } from '../../context';
+import { assertActive, loadVisibleAthlete } from '../athletes/ownership';
+import { insertResult, savePaceTimes } from './store';
+import { assertValidDate, assertValidTime } from './validation';
+
+export async function addResult(
+  context: CallerContext,
+  result: Input<'addResult'>,
+): Promise<Output<'addResult'>> {
+  assertValidTime(result);
+  assertValidDate(result.date, context.today);
+
+  return runInTransaction(context, async (transaction) => {
+    assertActive(await loadVisibleAthlete(transaction, result.athleteId));
+    if (result.updatePaces) await savePaceTimes(transaction.db, [result]);
+    return insertResult(transaction, result);
+  });
+}
