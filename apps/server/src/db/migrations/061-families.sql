@@ -13,7 +13,9 @@ end $$;
 
 create function check_saved_child() returns trigger language plpgsql as $$
 begin
-  perform assert_consent(id) from athletes where id = new.id and (active or tg_op = 'INSERT');
+  -- An erased child's anonymous row is inactive, and has no birth date.
+  perform assert_consent(id) from athletes
+  where id = new.id and (active or (tg_op = 'INSERT' and birth_date is not null));
   return null;
 end $$;
 

@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListCardSlice } from './card';
+import { Column } from './layout';
+import { QueryStatus } from './query-status';
+import { getColumnStyle, type Screen, ScreenFrame, useRefreshControl } from './screen';
+import { space } from './theme';
+
+interface ListScreenProps<Item> extends ComponentProps<typeof Screen> {
+  items: Item[];
+  getKey: (item: Item) => string;
+  /** Rows are recycled, so they keep no state of their own. */
+  renderRow: (item: Item) => ReactNode;
+}
+
+/** A Screen whose `children` are followed by one card of virtualized rows. */
+export function ListScreen<Item>({
+  items,
+  getKey,
+  renderRow,
+  children,
+  header,
+  footer,
+  width,
+  query,
+  skeletonHeights,
+}: ListScreenProps<Item>): ReactNode {
+  const columnStyle = getColumnStyle(width);
+  return (
+    <ScreenFrame footer={footer}>
+      <FlashList
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => (
+          <View style={columnStyle}>
+            <ListCardSlice isFirst={index === 0} isLast={index === items.length - 1}>
+              {renderRow(item)}
+            </ListCardSlice>
+          </View>
+        )}
+        ListHeaderComponent={
+          <Column gap="lg" style={[columnStyle, styles.header]}>
+            {header}
+            {query && <QueryStatus query={query} skeletonHeights={skeletonHeights} />}
+            {children}
+          </Column>
+        }
+        contentContainerStyle={styles.content}
+        // Otherwise the list scrolls along with a row that a filter moves.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={useRefreshControl(query)}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: space.sm },
+  content: { paddingBottom: space.xl },
+});
