@@ -48,7 +48,7 @@ export function registerDispatcher(app: FastifyInstance, dependencies: Dependenc
       },
       async handler(request, reply) {
         const context = request.getDecorator<RequestContext>('requestContext');
-        const output = await handle(context, parseInput(definition.input, request.body));
+        const output = await handle(context, await parseInput(definition.input, request.body));
         reply.type('application/json; charset=utf-8').header('cache-control', 'no-store');
         return output instanceof SerializedOutput ? output.json : JSON.stringify(output ?? {});
       },

@@ -3,9 +3,11 @@ import {
   ArraySchema,
   type ISchema,
   ObjectSchema,
+  type Schema,
   StringSchema,
   ValidationError,
 } from 'yup';
+import { BATCH_SIZE, mapInBatches } from '../batches';
 import { InvalidInput } from './refusal';
 
 /** PostgreSQL stores neither a NUL nor an unpaired surrogate. */
@@ -47,13 +49,36 @@ function normalizeValue(schema: unknown, value: unknown, path: string): unknown 
   return value;
 }
 
-export function parseInput(schema: AnyObjectSchema, body: unknown = {}): unknown {
-  if (!isRecord(body)) throw new InvalidInput({ body: 'Send a JSON object' });
+/** With `recursive` false, an array's own rules are checked, but not its items. */
+function validateValue(schema: Schema, value: unknown, path: string, recursive = true): unknown {
   try {
-    const input = normalizeValue(schema, body, '');
-    return schema.validateSync(input, { strict: true, disableStackTrace: true });
+    return schema.validateSync(value, { strict: true, disableStackTrace: true, recursive });
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
-    throw new InvalidInput({ [error.path || 'body']: error.message });
+    const fieldPath = [path, error.path].filter(Boolean).join('.');
+    throw new InvalidInput({ [fieldPath || 'body']: error.message });
   }
+}
+
+function parseValue(schema: Schema, value: unknown, path: string): unknown {
+  return validateValue(schema, normalizeValue(schema, value, path), path);
+}
+
+/** Parses a long top-level array in batches, because yup would block the event loop meanwhile. */
+export async function parseInput(schema: AnyObjectSchema, body: unknown = {}): Promise<unknown> {
+  if (!isRecord(body)) throw new InvalidInput({ body: 'Send a JSON object' });
+
+  const longArrays: Record<string, unknown[]> = {};
+  for (const [key, field] of Object.entries(schema.fields as Record<string, Schema>)) {
+    const items = body[key];
+    if (field instanceof ArraySchema && Array.isArray(items) && items.length > BATCH_SIZE) {
+      validateValue(field, items, key, false);
+      longArrays[key] = await mapInBatches(items, (item, index) =>
+        parseValue(field.innerType as Schema, item, `${key}[${index}]`),
+      );
+    }
+  }
+  const longKeys = Object.keys(longArrays);
+  if (longKeys.length === 0) return parseValue(schema, body, '');
+  return { ...(parseValue(schema.omit(longKeys), body, '') as object), ...longArrays };
 }
