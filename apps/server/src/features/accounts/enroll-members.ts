@@ -24,7 +24,7 @@ export async function enrollMembers(
     email,
     name,
     plan,
-    renews_on: renewsOn,
+    renews_on: plan === 'trial' ? null : renewsOn,
     status: plan && getInitialStatus(plan),
     is_athlete: plan !== null && coversAdult(plan),
   }));

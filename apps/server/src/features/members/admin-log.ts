@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 
 export interface AdminLogEntry {
@@ -9,16 +10,15 @@ export interface AdminLogEntry {
   description: string;
 }
 
+export async function recordChanges({ db, now }: Context, entries: AdminLogEntry[]): Promise<void> {
+  await sql`
+    insert into admin_log (actor_id, is_automatic, member_id, description, created_at)
+    select "actorId", "actorId" is null, "memberId", description, ${now}
+    from json_to_recordset(${JSON.stringify(entries)})
+      as entry ("actorId" uuid, "memberId" uuid, description text)`.execute(db);
+}
+
 /** Call inside the transaction that changes a role, a membership or a suspension. */
-export async function recordChange({ db, now }: Context, entry: AdminLogEntry): Promise<void> {
-  await db
-    .insertInto('admin_log')
-    .values({
-      actor_id: entry.actorId,
-      is_automatic: entry.actorId === null,
-      member_id: entry.memberId,
-      description: entry.description,
-      created_at: now,
-    })
-    .execute();
+export function recordChange(transaction: Context, entry: AdminLogEntry): Promise<void> {
+  return recordChanges(transaction, [entry]);
 }

@@ -1,0 +1,7 @@
+import { InvalidInput } from '../../http/refusal';
+
+export class EmailInUse extends InvalidInput {
+  constructor() {
+    super({ email: 'This email is already on the club list' });
+  }
+}
