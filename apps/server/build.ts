@@ -11,7 +11,10 @@ const outputDirectory = join(import.meta.dirname, 'dist');
 
 await rm(outputDirectory, { recursive: true, force: true });
 await build({
-  entryPoints: [join(import.meta.dirname, 'main.ts')],
+  entryPoints: {
+    main: join(import.meta.dirname, 'main.ts'),
+    'read-workbook': join(import.meta.dirname, 'src/features/roster-import/read-workbook.js'),
+  },
   outdir: outputDirectory,
   bundle: true,
   platform: 'node',
