@@ -54,15 +54,18 @@ export function DialogProvider({ children }: PropsWithChildren): ReactNode {
   const dialog = useMemo((): Dialog => {
     const choose: Dialog['choose'] = (prompt) =>
       new Promise((resolve) => {
-        setSheet(
+        const element = (
           <ChoiceSheet
             {...prompt}
             onAnswer={(value) => {
-              setSheet(null);
               resolve(value);
+              // Deferred, so that a follow-up question reuses the modal: iOS cannot present a new
+              // one while it dismisses the last.
+              setTimeout(() => setSheet((current) => (current === element ? null : current)));
             }}
-          />,
+          />
         );
+        setSheet(element);
       });
     return {
       choose,
