@@ -109,6 +109,8 @@ describe('CSV layouts', () => {
     'a title with commas above semicolons': 'Members, adults, juniors\nemail;name;plan\nana@example.com;Ana Ruiz;full\nben@example.com;Ben Okoro;youth',
     'no header and another column order': '1,full,Ana Ruiz,ana@example.com\n2,youth,Ben Okoro,ben@example.com',
     'a header sorted into the rows': 'ana@example.com,Ana Ruiz,full\nemail,name,plan\nben@example.com,Ben Okoro,youth',
+    'numbered rows that are otherwise empty': '#,email,name,plan\n1,ana@example.com,Ana Ruiz,full\n2,,,\n3,ben@example.com,Ben Okoro,youth',
+    'plans as people type them': 'email,name,plan\nana@example.com,Ana Ruiz,Full.\nben@example.com,Ben Okoro,Youth membership',
     'a repeated header': 'email,name,plan\nana@example.com,Ana Ruiz,full\nemail,name,plan\nben@example.com,Ben Okoro,youth',
     'Name beside Surname': 'Surname,Name,Email,Plan\nRuiz,Ana,ana@example.com,full\nOkoro,Ben,ben@example.com,youth',
     'an emergency contact first': 'Emergency contact name,Emergency email,Name,Email (required),Plan\nKim,kim@example.com,Ana Ruiz,ana@example.com,full\nSam,sam@example.com,Ben Okoro,ben@example.com,youth',
@@ -137,6 +139,7 @@ describe('CSV layouts', () => {
   test.for([
     ['ben@example.com,,youth,', 'has no name'],
     ['ben@example.com,B\ufffdn,youth,', 'damaged letter'],
+    ['ben@example.com,Ben O&#39;Neil,youth,', 'web page codes'],
     [`ben@example.com,${'B'.repeat(101)},youth,`, 'longer than 100'],
     ['ben@example.com; kim@example.com,Ben,youth,', 'more than one email address'],
     ['ben@example.com,Ben,youth,2027-02-30', '“2027-02-30” is not a date'],
@@ -177,6 +180,14 @@ describe('the admin’s answers', () => {
       planAnswers: [{ planName: '', plan: 'full' }],
     });
     expect(rows).toMatchObject([ANA]);
+  });
+
+  test('a child’s row waits while the parent’s awaits an answer', async ({ admin }) => {
+    const csv = 'email,name,plan\npat@example.com,Mia,youth\npat@example.com,Pat,Senior';
+    expect(await admin.call('previewRoster', encodeFile(csv))).toMatchObject({
+      rows: [],
+      problems: [expectProblem(2, 'needs your answer'), expectProblem(3, '“Senior”')],
+    });
   });
 
   test('a plan name can be left out', async ({ admin }) => {

@@ -85,7 +85,10 @@ export const membersContract = {
     input: object({
       memberId: id(),
       email: email(),
-      repeatedEmail: email().oneOf([ref('email')], 'The two addresses don’t match'),
+      repeatedEmail: email().when('email', {
+        is: (value: unknown) => email().isValidSync(value),
+        then: (schema) => schema.oneOf([ref('email')], 'The two addresses don’t match'),
+      }),
     }),
     output: NO_OUTPUT,
   },

@@ -38,7 +38,7 @@ export function parseEmailCell(text: string): string | null {
 
 /** Null unless the text names one of the club's own plans. */
 export function parsePlanCell(text: string): Plan | null {
-  const planName = normalizeSearchText(text).replace(/ (plan|member|membership)$/, '');
+  const planName = normalizeSearchText(text).replace(/( plan| member| membership)?\.?$/, '');
   return PLANS.find((plan) => plan === planName) ?? null;
 }
 

@@ -14,6 +14,7 @@ import {
   type SheetRecord,
 } from './roster';
 
+const HTML_MARKUP = /<\/\w+>|<br|&#?\w+;/;
 const NO_RENEWAL = /^(never|none|lifetime|na)$/i;
 
 /** A record's fields, before the admin's answers are applied. */
@@ -44,6 +45,11 @@ export interface ResolvedRow extends RosterRow {
   notes: string[];
 }
 
+export interface UnresolvedRow extends RosterProblem {
+  /** The row's address, if all that it lacks is an answer from the admin. */
+  awaitingEmail?: string;
+}
+
 export interface PlanQuestion {
   /** Empty for the rows that have no plan. */
   planName: string;
@@ -58,18 +64,25 @@ function joinName(firstName: string, name: string, lastName: string): string {
   return name;
 }
 
-export function parseEntry({ line, cells }: SheetRecord, mapping: ColumnMapping): RosterEntry {
+/** Null for a record that describes nobody, such as a row that holds only its number. */
+export function parseEntry(
+  { line, cells }: SheetRecord,
+  mapping: ColumnMapping,
+): RosterEntry | null {
   function readField(field: RosterField): string {
     const index = mapping[field];
     return index === null ? '' : cleanCell(cells[index]);
   }
   const emailText = readField('email');
+  const name = joinName(readField('firstName'), readField('name'), readField('lastName'));
+  if (emailText === '' && name === '' && !cells.some((cell) => cell.includes('@'))) return null;
+
   const dateText = readField('renewsOn').replace(NO_RENEWAL, '');
   return {
     line,
     emailText,
     email: parseEmailCell(emailText),
-    name: joinName(readField('firstName'), readField('name'), readField('lastName')),
+    name,
     planName: readField('plan'),
     statusText: readField('status'),
     dateText,
@@ -115,6 +128,7 @@ function checkName({ name, emailText }: RosterEntry): string | null {
   }
   // U+FFFD marks a letter that an earlier program failed to decode.
   if (name.includes('\ufffd')) return `The name for ${emailText} has a damaged letter. Retype it.`;
+  if (HTML_MARKUP.test(name)) return `The name “${name}” contains web page codes. Retype it.`;
   return null;
 }
 
@@ -123,41 +137,34 @@ function checkStatus({ name, statusText }: RosterEntry): string | null {
   return `${name} is not a current member: the status is “${statusText}”.`;
 }
 
-function checkDate(entry: RosterEntry, dateOrder: DateOrder | null): string | null {
-  const { name, dateText, dateReadings } = entry;
-  if (dateText !== '' && !dateReadings.monthFirst && !dateReadings.dayFirst) {
-    return `${name}: “${dateText}” is not a date. Write it like 15 Mar 2027.`;
-  }
-  if (!dateOrder && isAmbiguousDate(dateReadings)) {
-    return `${name}: choose whether the date “${dateText}” has the month or the day first.`;
-  }
-  return null;
-}
-
-function describeMissingPlan({ name, planName }: RosterEntry, isSkipped: boolean): string {
-  if (planName === '') return `${name} has no plan.${isSkipped ? '' : ' Choose one.'}`;
-  return isSkipped
-    ? `${name} is on “${planName}”, which you chose to leave out.`
-    : `${name}: choose which plan “${planName}” means.`;
+function checkDate({ name, dateText, dateReadings }: RosterEntry): string | null {
+  if (dateText === '' || dateReadings.monthFirst || dateReadings.dayFirst) return null;
+  return `${name}: “${dateText}” is not a date. Write it like 15 Mar 2027.`;
 }
 
 export function resolveEntry(
   entry: RosterEntry,
   { plans, dateOrder }: RosterAnswers,
-): ResolvedRow | RosterProblem {
-  const { line, email, name, planName, statusText, dateReadings } = entry;
+): ResolvedRow | UnresolvedRow {
+  const { line, email, name, planName, statusText, dateText, dateReadings } = entry;
   if (!email) return { line, message: describeInvalidEmail(entry) };
 
-  const entryProblem = checkName(entry) ?? checkStatus(entry);
-  if (entryProblem) return { line, message: entryProblem };
+  const fault = checkName(entry) ?? checkStatus(entry) ?? checkDate(entry);
+  if (fault) return { line, message: fault };
 
   const plan = parsePlanCell(planName) ?? plans.get(getPlanKey(planName));
-  if (!plan || plan === 'skip') {
-    return { line, message: describeMissingPlan(entry, plan === 'skip') };
+  if (plan === 'skip') {
+    const skippedRows = planName === '' ? 'rows without a plan' : `“${planName}”`;
+    return { line, message: `${name}: you chose to leave out ${skippedRows}.` };
   }
-
-  const dateProblem = checkDate(entry, dateOrder);
-  if (dateProblem) return { line, message: dateProblem };
+  if (!plan) {
+    const question = planName === '' ? 'a plan' : `which plan “${planName}” means`;
+    return { line, message: `${name}: choose ${question}.`, awaitingEmail: email };
+  }
+  if (!dateOrder && isAmbiguousDate(dateReadings)) {
+    const message = `${name}: choose whether the date “${dateText}” has the month or the day first.`;
+    return { line, message, awaitingEmail: email };
+  }
 
   const renewsOn =
     (dateOrder && dateReadings[dateOrder]) ?? dateReadings.monthFirst ?? dateReadings.dayFirst;

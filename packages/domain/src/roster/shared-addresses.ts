@@ -1,7 +1,7 @@
 /** An email address is one account, so only one of the rows that share it is imported. */
 import type { Plan } from '../membership';
 import { normalizeSearchText } from '../text';
-import type { ResolvedRow } from './entries';
+import type { ResolvedRow, UnresolvedRow } from './entries';
 import type { RosterProblem, RosterRow } from './roster';
 
 /** An adult's row outranks a child's, because an adult's plan also covers the children. */
@@ -35,15 +35,27 @@ function describeSharedAddress(row: ResolvedRow, pickedRow: ResolvedRow): string
     : `${fact} Each adult needs an address of their own. A parent adds a child under Family, with consent.`;
 }
 
-export function mergeSharedAddresses(rows: ResolvedRow[]): {
+/** Splits resolved entries into the rows to import, one for each address, and those left out. */
+export function partitionRows(results: (ResolvedRow | UnresolvedRow)[]): {
   rows: ResolvedRow[];
   problems: RosterProblem[];
 } {
-  const pickedRows = pickRowPerAddress(rows);
-  const problems = rows.flatMap((row) => {
-    const pickedRow = pickedRows.get(row.email) ?? row;
-    if (pickedRow === row) return [];
-    return { line: row.line, message: describeSharedAddress(row, pickedRow) };
-  });
+  const unresolvedRows = results.filter((result) => 'message' in result);
+  const resolvedRows = results.filter((result) => 'email' in result);
+  // The row that awaits an answer may be the parent's, so a child's must not be picked meanwhile.
+  const awaitingEmails = new Set(unresolvedRows.map((row) => row.awaitingEmail));
+  const pickedRows = pickRowPerAddress(
+    resolvedRows.filter((row) => !awaitingEmails.has(row.email)),
+  );
+
+  const problems = unresolvedRows.map(({ line, message }) => ({ line, message }));
+  for (const row of resolvedRows) {
+    const pickedRow = pickedRows.get(row.email);
+    if (pickedRow === row) continue;
+    const message = pickedRow
+      ? describeSharedAddress(row, pickedRow)
+      : `${row.name} shares the address ${row.email} with a row that needs your answer.`;
+    problems.push({ line: row.line, message });
+  }
   return { rows: [...pickedRows.values()], problems };
 }

@@ -9,7 +9,7 @@ import {
   type ResolvedRow,
   resolveEntry,
 } from '@runclub/domain/roster/entries';
-import { mergeSharedAddresses } from '@runclub/domain/roster/shared-addresses';
+import { partitionRows } from '@runclub/domain/roster/shared-addresses';
 import { iterateBatches, mapInBatches } from '../../batches';
 import type { Context } from '../../context';
 import { listPricedPlans } from '../billing/prices';
@@ -49,7 +49,8 @@ export async function previewRoster(
 ): Promise<RosterPreview> {
   const { sheetNames, sheetName, layout, records } = await readRosterFile(input);
   const mapping = { ...layout.mapping, ...input.mapping };
-  const entries = await mapInBatches(records, (record) => parseEntry(record, mapping));
+  const parsedRecords = await mapInBatches(records, (record) => parseEntry(record, mapping));
+  const entries = parsedRecords.filter((entry) => entry !== null);
 
   const detectedOrder = detectDateOrder(entries.map((entry) => entry.dateReadings));
   const ambiguousEntry = entries.find((entry) => isAmbiguousDate(entry.dateReadings));
@@ -58,16 +59,12 @@ export async function previewRoster(
     dateOrder: input.dateOrder ?? detectedOrder,
   };
   const results = await mapInBatches(entries, (entry) => resolveEntry(entry, answers));
-  const merged = mergeSharedAddresses(results.filter((result) => 'email' in result));
-  const comparison = await compareWithRoster(context, merged.rows, input.includeErased);
+  const { rows, problems } = partitionRows(results);
+  const comparison = await compareWithRoster(context, rows, input.includeErased);
 
   return {
     ...comparison,
-    problems: [
-      ...results.filter((result) => 'message' in result),
-      ...merged.problems,
-      ...comparison.problems,
-    ].sort((left, right) => left.line - right.line),
+    problems: [...problems, ...comparison.problems].sort((left, right) => left.line - right.line),
     sheetNames,
     sheetName,
     columns: layout.columns.map(({ index, title, values }) => ({
