@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['packages/*/test/**/*.test.ts', 'apps/server/test/**/*.test.ts'],
+    include: ['packages/*/test/**/*.test.ts', 'apps/server/test/**/*.test.ts', 'e2e/*.test.ts'],
     // Each worker then imports the server and migrates its scratch database once.
     isolate: false,
     maxWorkers: 2,

@@ -5,6 +5,7 @@ import { getLaunchOptions } from './support/chromium';
 loadEnvironment();
 
 export default defineConfig({
+  testMatch: '*.spec.ts',
   outputDir: 'test-results',
   fullyParallel: true,
   forbidOnly: true,

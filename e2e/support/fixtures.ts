@@ -6,10 +6,12 @@ import { createTestDatabase, type TestDatabase } from '@runclub/server/test/supp
 
 const WEB_DIRECTORY = fileURLToPath(new URL('../../apps/mobile/dist/web', import.meta.url));
 
-/** Chromium's own line for every refused or failed request. */
-const FAILED_REQUEST_MESSAGE = /^Failed to load resource/;
+/** Lines that Chromium and Playwright log themselves. */
+const BROWSER_MESSAGE = /^(Failed to load resource|Service Worker registration blocked)/;
 
 interface TestFixtures {
+  /** The web build that `club` serves. */
+  webDirectory: string;
   club: TestClub;
   /** Fails the test on any warning, error or exception in the pages of a watched context. */
   watchConsole: (context: BrowserContext) => void;
@@ -26,9 +28,10 @@ export const test = baseTest.extend<TestFixtures, { database: TestDatabase }>({
     },
     { scope: 'worker' },
   ],
-  club: async ({ database }, provide, testInfo) => {
+  webDirectory: WEB_DIRECTORY,
+  club: async ({ database, webDirectory }, provide, testInfo) => {
     const club = await startTestClub(database, {
-      configureApp: (app) => registerWebApp(app, WEB_DIRECTORY),
+      configureApp: (app) => registerWebApp(app, webDirectory),
     });
     club.clock.start();
     await provide(club);
@@ -42,8 +45,7 @@ export const test = baseTest.extend<TestFixtures, { database: TestDatabase }>({
       context.on('weberror', (webError) => problems.push(String(webError.error().stack)));
       context.on('console', (message) => {
         const isProblem = ['warning', 'error'].includes(message.type());
-        if (isProblem && !FAILED_REQUEST_MESSAGE.test(message.text()))
-          problems.push(message.text());
+        if (isProblem && !BROWSER_MESSAGE.test(message.text())) problems.push(message.text());
       });
     });
     expect(problems).toEqual([]);

@@ -40,8 +40,8 @@ function ChoiceSheet<Value>({
   return (
     <Sheet title={title} onClose={() => onAnswer(null)}>
       {message ? <Text color="muted">{message}</Text> : null}
-      {choices.map(({ value, ...buttonProps }) => (
-        <Button key={buttonProps.label} {...buttonProps} onPress={() => onAnswer(value)} />
+      {choices.map(({ value, ...buttonProps }, index) => (
+        <Button key={index} {...buttonProps} onPress={() => onAnswer(value)} />
       ))}
       <Button label={dismissLabel} variant="plain" onPress={() => onAnswer(null)} />
     </Sheet>
