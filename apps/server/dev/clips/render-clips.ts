@@ -2,7 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { CLIP_DIRECTORY } from '../../src/features/library/video-files';
+import { CLIP_DIRECTORY, getVideoFileName } from '../../src/features/library/video-files';
 import { drawFrame } from './draw-frame';
 import { type Movement, MOVEMENTS } from './movements';
 
@@ -30,7 +30,7 @@ function renderFrames(movement: Movement): Promise<Buffer[]> {
 }
 
 for (const [clipId, movement] of Object.entries(MOVEMENTS)) {
-  const outputPath = join(CLIP_DIRECTORY, `${clipId}.mp4`);
+  const outputPath = join(CLIP_DIRECTORY, getVideoFileName(clipId));
   execFileSync('ffmpeg', [...FFMPEG_ARGUMENTS, outputPath], {
     input: Buffer.concat(await renderFrames(movement)),
   });

@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { parseResponse } from '@runclub/contract/client';
-import { VIDEO_TOO_LARGE_MESSAGE, VIDEO_UPLOAD_PATH } from '@runclub/contract/features/library';
+import { VIDEO_TOO_LARGE_MESSAGE, VIDEOS_PATH } from '@runclub/contract/features/library';
 import { CLIP_LABELS, MAX_VIDEO_BYTES } from '@runclub/domain/library';
 import { describe, expect } from 'vitest';
 import { purgeVideosJob } from '../../src/features/library/purge-videos-job';
@@ -10,7 +10,7 @@ import { createRoutineInput, VIDEO_BYTES } from '../support/library';
 async function uploadVideo(club, user, bytes = VIDEO_BYTES) {
   const body = new FormData();
   body.append('file', new Blob([bytes], { type: 'video/mp4' }), 'drill.mp4');
-  const response = await fetch(club.url + VIDEO_UPLOAD_PATH, {
+  const response = await fetch(club.url + VIDEOS_PATH, {
     method: 'POST',
     headers: { authorization: `Bearer ${user.token}` },
     body,
@@ -65,6 +65,19 @@ describe('uploading', () => {
       status: 413,
       message: VIDEO_TOO_LARGE_MESSAGE,
     });
+  });
+
+  test('refuses a form that ends in the middle of the file', async ({ club }) => {
+    const { token } = await club.addUser({ role: 'coach' });
+    const response = await fetch(club.url + VIDEOS_PATH, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${token}`,
+        'content-type': 'multipart/form-data; boundary=b',
+      },
+      body: '--b\r\ncontent-disposition: form-data; name="file"; filename="a.mp4"\r\n\r\nftyp',
+    });
+    expect(response.status).toBe(400);
   });
 
   test('keeps no refused file', async ({ club }) => {

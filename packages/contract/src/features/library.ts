@@ -53,7 +53,7 @@ export interface PlanProgress {
 }
 
 /** Takes an MP4 from a coach, as the multipart field `file`, and answers an `UploadedVideo`. */
-export const VIDEO_UPLOAD_PATH = '/media/videos';
+export const VIDEOS_PATH = '/media/videos';
 
 export interface UploadedVideo {
   videoId: string;

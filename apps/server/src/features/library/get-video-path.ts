@@ -1,8 +1,10 @@
 import type { Input, Output } from '@runclub/contract';
+import { VIDEOS_PATH } from '@runclub/contract/features/library';
 import { isClipId } from '@runclub/domain/library';
 import type { Context } from '../../context';
 import { NotFound } from '../../http/refusal';
-import { signVideoPath } from './video-signature';
+import { createSignedPath } from '../../signed-path';
+import { getVideoFileName } from './video-files';
 
 export async function getVideoPath(
   context: Context,
@@ -16,5 +18,5 @@ export async function getVideoPath(
       .executeTakeFirst();
     if (!upload) throw new NotFound('video');
   }
-  return { path: signVideoPath(context, videoId) };
+  return { path: createSignedPath(context, VIDEOS_PATH, getVideoFileName(videoId)) };
 }

@@ -1,15 +1,18 @@
-import { basename, dirname } from 'node:path';
 import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
-import { VIDEO_UPLOAD_PATH } from '@runclub/contract/features/library';
+import { VIDEOS_PATH } from '@runclub/contract/features/library';
 import { MAX_VIDEO_BYTES } from '@runclub/domain/library';
 import type { FastifyInstance } from 'fastify';
 import { createContext, type Dependencies } from '../../context';
 import { authorizeRequest } from '../../http/authorize';
 import { InvalidInput, NotFound } from '../../http/refusal';
-import { storeVideo } from './store-video';
-import { getVideoFilePath } from './video-files';
-import { hasValidSignature, SIGNED_VIDEO_ROUTE, type SignedVideoParams } from './video-signature';
+import {
+  getRemainingValiditySec,
+  SIGNED_PATH_PATTERN,
+  type SignedPathParams,
+} from '../../signed-path';
+import { rethrowUploadError, storeVideo } from './store-video';
+import { getVideoDirectory } from './video-files';
 
 export async function registerLibraryRoutes(
   app: FastifyInstance,
@@ -26,17 +29,17 @@ export async function registerLibraryRoutes(
     setHeaders: (reply) => void reply.header('cache-control', 'private, max-age=3600'),
   });
 
-  app.post(VIDEO_UPLOAD_PATH, async (request) => {
+  app.post(VIDEOS_PATH, async (request) => {
     const context = createContext(dependencies);
     await authorizeRequest(context, request, 'coach');
-    const part = await request.file();
+    const part = await request.file().catch(rethrowUploadError);
     if (!part) throw new InvalidInput({ file: 'Choose a video' });
     return storeVideo(context, part.file);
   });
 
-  app.get<{ Params: SignedVideoParams }>(SIGNED_VIDEO_ROUTE, ({ params }, reply) => {
-    if (!hasValidSignature(createContext(dependencies), params)) throw new NotFound('video');
-    const filePath = getVideoFilePath(dependencies.settings, params.videoId);
-    return reply.sendFile(basename(filePath), dirname(filePath));
+  app.get<{ Params: SignedPathParams }>(VIDEOS_PATH + SIGNED_PATH_PATTERN, ({ params }, reply) => {
+    const context = createContext(dependencies);
+    if (getRemainingValiditySec(context, VIDEOS_PATH, params) === 0) throw new NotFound('video');
+    return reply.sendFile(params.fileName, getVideoDirectory(context.settings, params.fileName));
   });
 }

@@ -14,6 +14,11 @@ const FORMAT_MESSAGES = {
   otherCodec: 'Not every phone can play this file. Export it as an H.264 MP4 and try again.',
 };
 
+/** A failed system call is the server's fault. Any other error means a broken or aborted request. */
+export function rethrowUploadError(error: NodeJS.ErrnoException): never {
+  throw error.syscall ? error : new InvalidInput({ body: 'Send a complete multipart form' });
+}
+
 export async function storeVideo(
   { db, settings, now }: Context,
   stream: MultipartFile['file'],
@@ -28,7 +33,7 @@ export async function storeVideo(
 
   try {
     await mkdir(dirname(filePath), { recursive: true });
-    await pipeline(stream, createWriteStream(filePath));
+    await pipeline(stream, createWriteStream(filePath)).catch(rethrowUploadError);
     if (stream.truncated) throw new Refusal({ code: 'tooLarge', message: VIDEO_TOO_LARGE_MESSAGE });
 
     const format = await detectVideoFormat(filePath);

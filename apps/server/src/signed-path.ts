@@ -1,0 +1,44 @@
+/** Image and video views send no session token, so the permission to read travels in the path. */
+import { timingSafeEqual } from 'node:crypto';
+import { secondsInHour } from 'date-fns/constants';
+import { getUnixTime } from 'date-fns/getUnixTime';
+import type { Context } from './context';
+import { computeKeyedHash } from './keyed-hash';
+
+/** Follows a feature's prefix in its route. */
+export const SIGNED_PATH_PATTERN = '/:expiresAt/:signature/:fileName';
+
+export interface SignedPathParams {
+  /** Unix time, in seconds. */
+  expiresAt: string;
+  signature: string;
+  fileName: string;
+}
+
+function computeSignature(
+  { settings }: Context,
+  prefix: string,
+  expiresAt: string,
+  fileName: string,
+): string {
+  return computeKeyedHash(settings, 'signedPath', `${prefix}/${expiresAt}/${fileName}`);
+}
+
+/** Expires at the end of the next clock hour, so the path is constant, and cacheable, for an hour. */
+export function createSignedPath(context: Context, prefix: string, fileName: string): string {
+  const hourIndex = Math.floor(getUnixTime(context.now) / secondsInHour);
+  const expiresAt = String((hourIndex + 2) * secondsInHour);
+  return `${prefix}/${expiresAt}/${computeSignature(context, prefix, expiresAt, fileName)}/${fileName}`;
+}
+
+/** Returns zero if the path has expired or its signature is wrong. */
+export function getRemainingValiditySec(
+  context: Context,
+  prefix: string,
+  { expiresAt, signature, fileName }: SignedPathParams,
+): number {
+  const actual = Buffer.from(signature);
+  const expected = Buffer.from(computeSignature(context, prefix, expiresAt, fileName));
+  if (actual.length !== expected.length || !timingSafeEqual(actual, expected)) return 0;
+  return Math.max(0, Number(expiresAt) - getUnixTime(context.now));
+}
