@@ -30,3 +30,16 @@ export function getInitialStatus(plan: Plan): MembershipStatus {
 export function coversAdult(plan: Plan): boolean {
   return plan !== 'youth';
 }
+
+export const PAID_PLANS = ['full', 'youth'] as const;
+export type PaidPlan = (typeof PAID_PLANS)[number];
+
+export const MEMBERSHIP_CHANGES = ['pause', 'cancel'] as const;
+export type MembershipChange = (typeof MEMBERSHIP_CHANGES)[number];
+
+/** A trial can only run or end. Becoming active takes a paid plan. */
+export function listPlanStatuses(plan: Plan): MembershipStatus[] {
+  return plan === 'trial'
+    ? ['trial', 'cancelled', 'expired']
+    : MEMBERSHIP_STATUSES.filter((status) => status !== 'trial');
+}

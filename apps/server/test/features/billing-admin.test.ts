@@ -1,0 +1,153 @@
+import { describe, expect } from 'vitest';
+import { test } from '../support/admin-fixture';
+import {
+  addPayer,
+  completeCheckout,
+  getMembership,
+  openCheckout,
+  payMembership,
+  PRICES,
+  runRenewals,
+} from '../support/billing';
+import { bookPractice } from '../support/booking-actions';
+
+const CASH = { kind: 'cash', plan: 'full', currency: 'USD', amount: '80', periodMonths: 3 };
+const ACTIVE = { plan: 'full', status: 'active', renewsOn: '2027-03-05' };
+
+describe('prices', () => {
+  test('are stored in the minor unit, and an empty one is no price', async ({ admin }) => {
+    const full = { amount: '12,50', periodMonths: 12 };
+    const youth = { amount: '', periodMonths: 1 };
+    await admin.call('setPrices', { currency: 'EUR', full, youth });
+    expect((await admin.call('getPrices', {})).prices).toEqual([
+      { plan: 'full', amount: 1250, currency: 'EUR', periodMonths: 12 },
+    ]);
+  });
+
+  test('must fit the currency', async ({ admin }) => {
+    const input = { ...PRICES, currency: 'JPY', full: { amount: '30.50', periodMonths: 1 } };
+    await expect(admin.call('setPrices', input)).rejects.toMatchObject({
+      fields: { 'full.amount': 'Enter an amount, like 30' },
+    });
+  });
+
+  test('are previewed with the number of members who fall due', async ({ club, admin }) => {
+    await club.addUser({ renewsOn: '2027-03-01' });
+    await club.addUnclaimedMember({ renewsOn: '2026-11-01' });
+    await club.addUser({ renewsOn: '2027-03-02' });
+    await club.addUser({ renewsOn: '2027-02-01', status: 'paused' });
+    await club.addUser({ renewsOn: '2027-02-01', plan: 'youth' });
+    const input = { ...PRICES, youth: { amount: '', periodMonths: 1 } };
+    expect(await admin.call('previewPrices', input)).toEqual({
+      dueCount: 2,
+      chargeCount: 0,
+    });
+  });
+
+  test('make nobody due until they are set', async ({ club, admin }) => {
+    const user = await club.addUser({ renewsOn: '2026-11-01' });
+    await runRenewals(club);
+    expect((await getMembership(user)).status).toBe('active');
+
+    await admin.call('setPrices', PRICES);
+    await club.runQueuedJobs();
+    expect((await getMembership(user)).status).toBe('pastDue');
+  });
+
+  test('do not change what an open checkout buys', async ({ club, admin }) => {
+    const payer = await addPayer(club);
+    const paymentId = await openCheckout(payer);
+    await admin.call('setPrices', { ...PRICES, full: { amount: '300', periodMonths: 12 } });
+    await completeCheckout(club, paymentId);
+    expect((await getMembership(payer)).renewsOn).toBe('2027-04-01');
+  });
+});
+
+describe('editing a membership', () => {
+  test('logs each difference under the admin', async ({ club, admin }) => {
+    const { id: memberId } = await club.addUser({ status: 'paused' });
+    await admin.call('editMembership', { memberId, ...ACTIVE });
+    const log = await club.db.selectFrom('admin_log').select(['actor_id', 'description']).execute();
+    expect(log).toEqual([
+      {
+        actor_id: admin.id,
+        description:
+          'Status changed from Paused to Active. Renewal date changed from none to Fri 5 Mar 2027',
+      },
+    ]);
+  });
+
+  test('creates one for someone who has none', async ({ club, admin }) => {
+    const user = await club.addUser({ plan: null });
+    await admin.call('editMembership', { memberId: user.id, revision: 0, ...ACTIVE });
+    expect(await getMembership(user)).toMatchObject(ACTIVE);
+  });
+
+  test('refuses a status that does not fit the plan', async ({ club, admin }) => {
+    const input = { ...ACTIVE, memberId: (await club.addUser()).id, plan: 'trial' };
+    await expect(admin.call('editMembership', input)).rejects.toMatchObject({
+      fields: { status: 'Choose a status that fits the plan' },
+    });
+  });
+
+  test('grants a second trial with a week of its own', async ({ club, admin }) => {
+    const user = await club.addUser({ plan: 'trial' });
+    await bookPractice(user, await club.addPractice());
+    await runRenewals(club, '2027-05-10');
+
+    const input = { memberId: user.id, plan: 'trial', status: 'trial', renewsOn: null };
+    await admin.call('editMembership', input);
+    await runRenewals(club);
+    await bookPractice(user, await club.addPractice({ date: '2027-05-11' }));
+
+    expect((await getMembership(user)).trialEndsOn).toBe('2027-05-17');
+  });
+
+  test('from a stale form cannot take back a period paid since', async ({ club, admin }) => {
+    const payer = await addPayer(club, ACTIVE);
+    const { revision } = await getMembership(payer);
+    await payMembership(club, payer);
+    await expect(
+      admin.call('editMembership', { memberId: payer.id, revision, ...ACTIVE }),
+    ).rejects.toMatchObject({ code: 'membershipChanged' });
+  });
+});
+
+describe('recording a payment', () => {
+  test('buys a period, also on a plan without a price', async ({ club, admin }) => {
+    const user = await club.addUser({ status: 'pastDue', renewsOn: '2027-02-20' });
+    await admin.call('recordPayment', { memberId: user.id, ...CASH });
+    expect(await user.call('getBilling')).toMatchObject({
+      membership: { status: 'active', renewsOn: '2027-05-20' },
+      payments: [{ kind: 'cash', amount: 8000 }],
+    });
+  });
+
+  test.for(['full', null])(
+    'twice from one form counts once (plan %s)',
+    async (plan, { club, admin }) => {
+      const user = await club.addUser({ plan });
+      const input = { memberId: user.id, revision: 0, ...CASH };
+      await Promise.allSettled([
+        admin.call('recordPayment', input),
+        admin.call('recordPayment', input),
+      ]);
+      expect((await getMembership(user)).renewsOn).toBe('2027-06-01');
+    },
+  );
+
+  test('closes the member’s open checkout', async ({ club, admin }) => {
+    const payer = await addPayer(club);
+    const paymentId = await openCheckout(payer);
+    await admin.call('recordPayment', { memberId: payer.id, ...CASH });
+    expect(await club.payments.getCheckout(paymentId)).toEqual({ status: 'refused' });
+  });
+
+  test('is refused while the bank is processing another', async ({ club, admin }) => {
+    const payer = await addPayer(club);
+    await payMembership(club, payer, 'processing');
+    await expect(
+      admin.call('recordPayment', { memberId: payer.id, ...CASH }),
+    ).rejects.toMatchObject({ code: 'paymentInProgress' });
+  });
+});
