@@ -8,5 +8,6 @@ export default {
       return {};
     },
   },
+  exportMyData: { allowed: SIGNED_IN, arrange: () => ({}) },
   signOutEverywhere: { allowed: SIGNED_IN, arrange: () => ({}) },
 } satisfies AccessRows;

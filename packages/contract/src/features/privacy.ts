@@ -1,5 +1,6 @@
 import { object } from 'yup';
-import { type FeatureContract, NO_OUTPUT } from '../define';
+import { declareOutput, type FeatureContract, NO_OUTPUT } from '../define';
+import type { ExportedFile } from '../exported-file';
 
 export const privacyContract = {
   deleteAccount: {
@@ -7,6 +8,11 @@ export const privacyContract = {
     input: object({}),
     output: NO_OUTPUT,
     refusals: ['lastAdmin'],
+  },
+  exportMyData: {
+    access: 'account',
+    input: object({}),
+    output: declareOutput<ExportedFile>(),
   },
   signOutEverywhere: {
     access: 'account',

@@ -1,25 +1,40 @@
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { matchAny } from '../../db/expressions';
 import { releaseFutureBookings } from '../bookings/release';
 
-const ERASED_ATHLETE_NAME = 'Former member';
+/** Every table that references an athlete, except `bookings`, which holds the attendance. */
+export const ATHLETE_DATA_TABLES = [
+  'consents',
+  'group_assignments',
+  'guardian_invitations',
+  'guardianships',
+  'plan_progress',
+  'results',
+  'waitlist_entries',
+] as const;
 
-/** Removes all that is known about the athletes, except for anonymous attendance. */
+/** Leaves each athlete's row, inactive and anonymous, so that attendance totals do not change. */
 export async function eraseAthletes(transaction: Context, athleteIds: string[]): Promise<void> {
   const { db } = transaction;
   await releaseFutureBookings(transaction, athleteIds);
+  for (const table of ATHLETE_DATA_TABLES) {
+    await db.deleteFrom(table).where('athlete_id', '=', matchAny(athleteIds)).execute();
+  }
   await db
     .deleteFrom('bookings')
     .where('athlete_id', '=', matchAny(athleteIds))
     .where('status', '=', 'cancelled')
     .execute();
-
-  // Unlike an update, the delete cascades to every table that holds an athlete's data. Only
-  // `bookings` does not cascade: its foreign key is checked after the insert has restored the id.
-  await sql`
-    with deleted as (delete from athletes where id = any(${athleteIds}) returning id, kind)
-    insert into athletes (id, kind, name, active)
-    select id, kind, ${ERASED_ATHLETE_NAME}, false from deleted
-    where exists (select from bookings where athlete_id = deleted.id)`.execute(db);
+  await db
+    .updateTable('athletes')
+    .set({
+      name: 'Former member',
+      birth_date: null,
+      emergency_phone: null,
+      race_distance: null,
+      race_time_sec: null,
+      active: false,
+    })
+    .where('id', '=', matchAny(athleteIds))
+    .execute();
 }

@@ -2,6 +2,9 @@ import { type Context, runInTransaction } from '../../context';
 import type { Database } from '../../db/database';
 import { matchAny } from '../../db/expressions';
 import { NotFound } from '../../http/refusal';
+import { removeMemberJobs } from '../../jobs/job';
+import { stopBilling } from '../billing/stop-billing';
+import { listFamilyAthleteIds } from '../bookings/candidates';
 import { lockFamilyBookings, releaseUncoveredBookings } from '../bookings/release';
 import { assertNotLastAdmin } from '../members/last-admin';
 import { queueNotice } from '../notices/queue-notice';
@@ -23,20 +26,17 @@ async function lockMember(db: Database, memberId: string): Promise<string> {
   return member.email;
 }
 
-/** Returns the athletes' ids. Two guardians who leave at once must not each count on the other. */
+/** Returns the athletes' ids. The lock keeps a child's other guardian from leaving meanwhile. */
 async function lockFamilyAthletes(db: Database, memberId: string): Promise<string[]> {
-  const childIds = db
-    .selectFrom('guardianships')
-    .select('athlete_id')
-    .where('guardian_id', '=', memberId);
-  const athletes = await db
+  const athleteIds = await listFamilyAthleteIds(db, memberId);
+  await db
     .selectFrom('athletes')
     .select('id')
-    .where((eb) => eb('member_id', '=', memberId).or('id', 'in', childIds))
+    .where('id', '=', matchAny(athleteIds))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  return athletes.map(({ id }) => id);
+  return athleteIds;
 }
 
 /** Passes each child who has another guardian to that guardian, and returns those links. */
@@ -68,8 +68,8 @@ async function notifyRemainingGuardian(transaction: Context, guardianId: string)
 export async function eraseMember(context: Context, memberId: string): Promise<void> {
   await runInTransaction(context, async (transaction) => {
     const { db } = transaction;
-    await lockFamilyBookings(transaction, memberId);
     await assertNotLastAdmin(transaction, memberId);
+    await lockFamilyBookings(transaction, memberId);
     const email = await lockMember(db, memberId);
     const athleteIds = await lockFamilyAthletes(db, memberId);
 
@@ -80,6 +80,8 @@ export async function eraseMember(context: Context, memberId: string): Promise<v
       athleteIds.filter((id) => !transferredIds.includes(id)),
     );
     await eraseUserPhotos(transaction, memberId);
+    await stopBilling(transaction, memberId);
+    await removeMemberJobs(db, memberId);
     await db.deleteFrom('members').where('id', '=', memberId).execute();
     await recordErasedEmail(transaction, email);
 
