@@ -13,4 +13,16 @@ export const billingRoutes = {
     options: { title: 'Prices' },
     if: requirePermission('admin'),
   },
+  EditMembership: {
+    screen: deferScreen('EditMembershipScreen'),
+    linking: 'admin/members/:memberId/membership',
+    options: { title: 'Edit membership' },
+    if: requirePermission('admin'),
+  },
+  RecordPayment: {
+    screen: deferScreen('RecordPaymentScreen'),
+    linking: 'admin/members/:memberId/payment',
+    options: { title: 'Record a payment' },
+    if: requirePermission('admin'),
+  },
 };

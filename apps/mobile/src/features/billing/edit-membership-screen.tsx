@@ -1,0 +1,118 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import {
+  getInitialStatus,
+  listPlanStatuses,
+  MEMBERSHIP_STATUS_LABELS,
+  type Plan,
+  PLAN_LABELS,
+} from '@runclub/domain/membership';
+import { hasReachedRenewal } from '@runclub/domain/membership-state';
+import { formatMoney } from '@runclub/domain/money';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useToday } from '../../backend/use-club-clock';
+import { ChoiceField, DateTimeField } from '../../forms/fields';
+import { useBackendForm } from '../../forms/use-backend-form';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Chips } from '../../ui/chips';
+import { Field } from '../../ui/field';
+import { listOptions } from '../../ui/option';
+import { Screen } from '../../ui/screen';
+import { MemberBillingHeader, STALE_FORM_MESSAGE } from './member-billing-header';
+import { MemberBillingLoader, type MemberBillingProps } from './member-billing-loader';
+import { PLAN_COVERAGE } from './membership-card';
+
+const PLAN_OPTIONS = listOptions(PLAN_LABELS);
+
+function EditMembershipForm({ memberId, billing }: MemberBillingProps): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { membership, prices } = billing;
+  const currentRevision = membership?.revision ?? 0;
+  const { control, setValue, submit, isSubmitting } = useBackendForm('editMembership', {
+    defaultValues: {
+      memberId,
+      revision: currentRevision,
+      plan: membership?.plan ?? 'full',
+      status: membership?.status ?? 'active',
+      renewsOn: membership?.renewsOn ?? null,
+    },
+    successMessage: 'Membership saved',
+    onSuccess: () => navigation.goBack(),
+  });
+  const [revision, plan, status, renewsOn] = useWatch({
+    control,
+    name: ['revision', 'plan', 'status', 'renewsOn'],
+  });
+  const isStale = revision !== currentRevision && !isSubmitting;
+  const duePrice =
+    hasReachedRenewal({ plan, status, renewsOn }, today) &&
+    prices.find((price) => price.plan === plan);
+  const dueOutcome = membership?.methodLabel
+    ? `it is charged to ${membership.methodLabel}`
+    : 'the membership becomes past due';
+
+  function selectPlan(newPlan: Plan): void {
+    setValue('plan', newPlan, { shouldDirty: true });
+    if (newPlan === 'trial' || plan === 'trial') setValue('status', getInitialStatus(newPlan));
+    if (newPlan === 'trial') setValue('renewsOn', null);
+  }
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label="Save"
+          variant="primary"
+          onPress={submit}
+          isBusy={isSubmitting}
+          disabledReason={isStale ? STALE_FORM_MESSAGE : undefined}
+        />
+      }
+    >
+      <MemberBillingHeader billing={billing} />
+      <Field label="Plan" hint={PLAN_COVERAGE[plan]}>
+        <Chips label="Plan" options={PLAN_OPTIONS} value={plan} onChange={selectPlan} />
+      </Field>
+      <ChoiceField
+        control={control}
+        name="status"
+        label="Status"
+        hint="Applies at once. Pausing or ending a membership frees its upcoming bookings."
+        options={listPlanStatuses(plan).map((value) => ({
+          value,
+          label: MEMBERSHIP_STATUS_LABELS[value],
+        }))}
+      />
+      {plan !== 'trial' && (
+        <DateTimeField
+          control={control}
+          name="renewsOn"
+          mode="date"
+          label="Renewal date"
+          hint="Without a date, nothing falls due in the app."
+        />
+      )}
+      {renewsOn !== null && (
+        <Button
+          label="Remove renewal date"
+          variant="plain"
+          onPress={() => setValue('renewsOn', null, { shouldDirty: true, shouldValidate: true })}
+        />
+      )}
+      {renewsOn && duePrice ? (
+        <Banner
+          tone="warning"
+          message={`This date makes ${formatMoney(duePrice)} due at once: ${dueOutcome}.`}
+        />
+      ) : null}
+    </Screen>
+  );
+}
+
+export function EditMembershipScreen({
+  route,
+}: StaticScreenProps<{ memberId: string }>): ReactNode {
+  return <MemberBillingLoader memberId={route.params.memberId} Form={EditMembershipForm} />;
+}

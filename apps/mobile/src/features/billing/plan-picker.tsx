@@ -1,0 +1,46 @@
+import type { Offer } from '@runclub/contract/features/billing';
+import { type PaidPlan, PLAN_LABELS } from '@runclub/domain/membership';
+import { formatPrice } from '@runclub/domain/payment';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { ListCard } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Column } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { PLAN_COVERAGE } from './membership-card';
+
+interface PlanPickerProps {
+  offers: Offer[];
+  value: PaidPlan;
+  onChange: (plan: PaidPlan) => void;
+}
+
+export function PlanPicker({ offers, value, onChange }: PlanPickerProps): ReactNode {
+  return (
+    <Section title="Choose a plan">
+      <Column role="radiogroup" aria-label="Plan">
+        <ListCard>
+          {offers.map((offer) => (
+            <ListRow
+              key={offer.plan}
+              role="radio"
+              aria-checked={offer.plan === value}
+              title={PLAN_LABELS[offer.plan]}
+              subtitle={`${formatPrice(offer)}\n${PLAN_COVERAGE[offer.plan]}`}
+              onPress={() => onChange(offer.plan)}
+              trailing={
+                offer.plan === value ? (
+                  <Icon source={CircleCheck} color="accent" size={24} />
+                ) : (
+                  <Icon source={Circle} color="outline" size={24} />
+                )
+              }
+            />
+          ))}
+        </ListCard>
+      </Column>
+    </Section>
+  );
+}
