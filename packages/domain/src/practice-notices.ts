@@ -94,10 +94,10 @@ export function isReminderDue(
   clock: { now: Date; date: CalendarDate; time: WallTime },
 ): boolean {
   if (practice.startsAt <= clock.now) return false;
-  if (practice.startsAt <= addMinutes(clock.now, REMINDER_LEAD_MIN)) return true;
-  return (
-    practice.time < EARLY_PRACTICE_LIMIT &&
-    practice.date === addDays(clock.date, 1) &&
-    clock.time >= EVENING_REMINDER_TIME
-  );
+  if (practice.time >= EARLY_PRACTICE_LIMIT) {
+    return practice.startsAt <= addMinutes(clock.now, REMINDER_LEAD_MIN);
+  }
+  const isPreviousEvening =
+    practice.date === addDays(clock.date, 1) && clock.time >= EVENING_REMINDER_TIME;
+  return isPreviousEvening || practice.date === clock.date;
 }

@@ -7,6 +7,7 @@ import { libraryJobs } from './library';
 import { moderationJobs } from './moderation';
 import { noticeJobs } from './notices';
 import { privacyJobs } from './privacy';
+import { waitlistJobs } from './waitlist';
 import { wallJobs } from './wall';
 
 export const jobs: Job<unknown>[] = [
@@ -18,5 +19,6 @@ export const jobs: Job<unknown>[] = [
   ...moderationJobs,
   ...noticeJobs,
   ...privacyJobs,
+  ...waitlistJobs,
   ...wallJobs,
 ];

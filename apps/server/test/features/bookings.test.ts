@@ -1,14 +1,11 @@
 import { describe, expect } from 'vitest';
-import { insertGuardianship } from '../../dev/factories';
+import {
+  addBookedUser,
+  addSecondGuardian,
+  bookPractice,
+  cancelBooking,
+} from '../support/booking-actions';
 import { test } from '../support/fixtures';
-
-function bookPractice(user, practiceId, athleteId = user.athleteId) {
-  return user.call('book', { practiceId, athleteId });
-}
-
-function cancelBooking(user, practiceId) {
-  return user.call('cancel', { practiceId, athleteId: user.athleteId });
-}
 
 async function getSpotsLeft(user, practiceId) {
   return (await user.call('getPractice', { practiceId })).spotsLeft;
@@ -88,12 +85,7 @@ describe('booking', () => {
 describe('booking a child', () => {
   test('counts either guardian’s membership', async ({ club }) => {
     const athleteId = await club.addChild(await club.addUser({ plan: 'youth' }));
-    const secondGuardian = await club.addUser({ plan: null });
-    await insertGuardianship(club.getContext(), {
-      athleteId,
-      guardianId: secondGuardian.id,
-      isPrimary: false,
-    });
+    const secondGuardian = await addSecondGuardian(club, athleteId);
     const practiceId = await club.addPractice({ program: 'youth' });
     await expect(bookPractice(secondGuardian, practiceId, athleteId)).resolves.toEqual({});
   });
@@ -107,6 +99,43 @@ describe('booking a child', () => {
       .execute();
     const booking = bookPractice(parent, await club.addPractice({ program: 'youth' }), athleteId);
     await expect(booking).rejects.toMatchObject({ code: 'consentRequired' });
+  });
+});
+
+describe('booking the series', () => {
+  async function bookSeries(user, practiceId) {
+    const { results } = await user.call('bookSeries', { practiceId, athleteId: user.athleteId });
+    return results.map(({ date, refusal }) => [date, refusal?.message ?? null]);
+  }
+
+  test('covers its practices on the schedule that have not started', async ({ club }) => {
+    const practiceId = await club.addPractice({ date: '2027-03-01', time: '07:00', weeks: 6 });
+    const user = await club.addUser();
+    await bookSeries(user, practiceId);
+    const { bookedPractices } = await user.call('home');
+    expect(bookedPractices.map(({ date }) => date)).toEqual([
+      '2027-03-08',
+      '2027-03-15',
+      '2027-03-22',
+    ]);
+    expect(await club.db.selectFrom('bookings').select('status').execute()).toHaveLength(3);
+  });
+
+  test('continues past a full week and reports it', async ({ club }) => {
+    const practiceId = await club.addPractice({ weeks: 2, capacity: 1 });
+    await addBookedUser(club, practiceId);
+    expect(await bookSeries(await club.addUser(), practiceId)).toEqual([
+      ['2027-03-09', 'Practice full'],
+      ['2027-03-16', null],
+    ]);
+  });
+
+  test('gives a trial member only the first week', async ({ club }) => {
+    const practiceId = await club.addPractice({ weeks: 2 });
+    expect(await bookSeries(await club.addUser({ plan: 'trial' }), practiceId)).toEqual([
+      ['2027-03-09', null],
+      ['2027-03-16', 'Your trial week ends on Mon 15 Mar 2027'],
+    ]);
   });
 });
 

@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { addBookedUser, getBookingOption } from '../support/booking-actions';
 import { test } from '../support/fixtures';
 import { PRACTICE_FIELDS } from '../support/test-club';
 
@@ -13,14 +14,8 @@ async function listScheduleField(user, field) {
   return (await user.call('schedule')).practices.map((practice) => practice[field]);
 }
 
-async function addBookedUser(club, practiceId) {
-  const user = await club.addUser();
-  await user.call('book', { practiceId, athleteId: user.athleteId });
-  return user;
-}
-
 async function getBookingStatus(user, practiceId) {
-  return (await user.call('getPractice', { practiceId })).options[0].status;
+  return (await getBookingOption(user, practiceId)).status;
 }
 
 describe('the schedule', () => {
@@ -97,6 +92,15 @@ describe('editing a booked practice', () => {
       spotsLeft: 0,
       options: [{ status: 'booked' }],
     });
+  });
+
+  test('to a later date undoes its no-shows', async ({ club }) => {
+    const { coach, practiceIds } = await createSeries(club);
+    const [practiceId] = practiceIds;
+    const user = await addBookedUser(club, practiceId);
+    await club.db.updateTable('bookings').set({ is_overdue: true }).execute();
+    await coach.call('updatePractice', { ...PRACTICE_FIELDS, practiceId, date: '2027-03-11' });
+    expect(await getBookingStatus(user, practiceId)).toBe('booked');
   });
 
   test('cannot change its program', async ({ club }) => {
