@@ -1,4 +1,9 @@
 import { expect } from '@playwright/test';
+import {
+  addBookedUser,
+  addWaitingUser,
+  cancelBooking,
+} from '@runclub/server/test/support/booking-actions';
 import { clickButton, getVisibleText, openAs, openTab } from './support/actions';
 import { test } from './support/fixtures';
 
@@ -84,4 +89,97 @@ test('booking offline shows the offline message and is never sent later', async 
 
   await expect(getVisibleText(page, /^Offline · updated/)).toBeHidden();
   expect(await listBookingStatuses(club)).toEqual([]);
+});
+
+test('offline, a practice known only from the schedule still shows Book', async ({
+  page,
+  context,
+  club,
+}) => {
+  await club.addPractice();
+  await openAs(page, await club.addUser(), '/schedule');
+  await page.getByRole('button', { name: /Track night/ }).waitFor();
+
+  await context.setOffline(true);
+  await clickButton(page, /Track night/);
+  await clickButton(page, 'Book');
+
+  await expect(getVisibleText(page, "You're offline — try again when connected.")).toBeVisible();
+});
+
+test('acceptance 7: booking per athlete', async ({ page, club }) => {
+  const parent = await club.addUser({ plan: 'youth' });
+  const athleteId = await club.addChild(parent, { name: 'Mia Lund' });
+  await club.addChild(parent, { name: 'Leo Lund', birthDate: '2018-02-01' });
+  const practiceId = await club.addPractice({ program: 'youth' });
+  await openAs(page, parent, `/practices/${practiceId}`);
+
+  await page.getByRole('switch', { name: 'Mia Lund' }).click();
+  await expect(getVisibleText(page, 'Mia is booked')).toBeVisible();
+
+  const coach = await club.addUser({ role: 'coach' });
+  const { entries } = await coach.call('roster', { practiceId });
+  expect(entries).toMatchObject([{ athleteId, status: 'booked' }]);
+});
+
+test('a youth practice leads a member without children to Family', async ({ page, club }) => {
+  const practiceId = await club.addPractice({ program: 'youth' });
+  await openAs(page, await club.addUser(), `/practices/${practiceId}`);
+
+  await clickButton(page, /Add your child to book/);
+
+  await expect(page).toHaveURL('/family');
+});
+
+test('a practice leads a past-due member to Membership', async ({ page, club }) => {
+  await openAs(
+    page,
+    await club.addUser({ status: 'pastDue' }),
+    `/practices/${await club.addPractice()}`,
+  );
+
+  await clickButton(page, 'Pay in Membership');
+
+  await expect(page).toHaveURL('/membership');
+});
+
+test('a trial member is warned, joins the waitlist and gets the freed spot', async ({
+  page,
+  club,
+}) => {
+  const practiceId = await club.addPractice({ capacity: 1 });
+  const holder = await addBookedUser(club, practiceId);
+  await openAs(page, await club.addUser({ plan: 'trial' }), `/practices/${practiceId}`);
+
+  await clickButton(page, 'Book');
+  await expect(page.getByRole('dialog')).toContainText('would start your trial week');
+  await clickButton(page, 'Join waitlist');
+  await expect(getVisibleText(page, 'No. 1 on the waitlist')).toBeVisible();
+  await cancelBooking(holder, practiceId);
+  await page.reload();
+
+  await expect(getVisibleText(page, 'You have a spot.')).toBeVisible();
+});
+
+test('a coach sees who is waiting', async ({ page, club }) => {
+  const practiceId = await club.addPractice({ capacity: 1 });
+  await addBookedUser(club, practiceId);
+  await addWaitingUser(club, practiceId, { name: 'Ana Ruiz' });
+  await openAs(page, await club.addUser({ role: 'coach' }), `/practices/${practiceId}`);
+
+  await clickButton(page, 'Waitlist 1 waiting');
+
+  await expect(getVisibleText(page, 'Ana Ruiz')).toBeVisible();
+});
+
+test('booking the series says which week could not be booked, and why', async ({ page, club }) => {
+  const practiceId = await club.addPractice({ weeks: 3, capacity: 1 });
+  await addBookedUser(club, practiceId);
+  await openAs(page, await club.addUser(), `/practices/${practiceId}`);
+
+  await clickButton(page, /Book the series/);
+
+  await expect(page.getByRole('dialog', { name: '2 of 3 booked' })).toContainText(
+    /Tue 9 Mar\s*Practice full/,
+  );
 });

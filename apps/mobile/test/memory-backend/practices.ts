@@ -5,6 +5,12 @@ export function findPractice(store: Store, practiceId: string) {
   return store.practices.find((practice) => practice.id === practiceId);
 }
 
+/** The practices with the same title. */
+export function listSeries(store: Store, practiceId: string) {
+  const { title } = findPractice(store, practiceId);
+  return store.practices.filter((practice) => practice.title === title);
+}
+
 export function createPracticeFunctions(store: Store): MemoryFunctions {
   return {
     schedule: () => ({ practices: store.practices }),
@@ -17,6 +23,9 @@ export function createPracticeFunctions(store: Store): MemoryFunctions {
           athleteId: id,
           name,
           refusal: null,
+          waitlistPosition: practice.isWaitlisted ? 1 : null,
+          startsTrial: store.account.membership?.status === 'trial',
+          canBookSeries: listSeries(store, practiceId).length > 1,
           ...(practice.bookedAthleteIds.includes(id)
             ? { status: 'booked', action: 'cancel' }
             : { status: null, action: 'book' }),
@@ -25,6 +34,7 @@ export function createPracticeFunctions(store: Store): MemoryFunctions {
         ...practice,
         description: '',
         hasFollowing: false,
+        waitlistCount: practice.isWaitlisted ? 1 : 0,
         workout: store.workouts[0] ?? null,
         options,
       };

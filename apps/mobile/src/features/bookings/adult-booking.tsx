@@ -1,56 +1,57 @@
-import type { PracticeDetail } from '@runclub/contract/features/practices';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
-import { useBackendMutation } from '../../backend/use-backend-mutation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { useDialog } from '../../ui/dialog';
+import { formatWaitlistPosition } from '../waitlist/waitlist-text';
+import { getDisabledReason } from './booking-options';
+import { RemedyButton } from './remedy-button';
+import { type BookingProps, useBookingActions } from './use-booking-actions';
 
 /** The main action of an adult practice. */
-export function AdultBooking({ practice }: { practice: PracticeDetail }): ReactNode {
-  const dialog = useDialog();
-  const booking = useBackendMutation('book', { successMessage: 'You’re booked' });
-  const cancellation = useBackendMutation('cancel', { successMessage: 'Booking cancelled' });
+export function AdultBooking({ practice, option }: BookingProps): ReactNode {
+  const actions = useBookingActions({ practice, option });
+  const { status, waitlistPosition } = option;
 
-  const [option] = practice.options;
-  if (!option) return null;
-  const { action, refusal, status } = option;
-  const key = { practiceId: practice.id, athleteId: option.athleteId };
-
-  async function confirmCancellation(): Promise<void> {
-    const isConfirmed = await dialog.confirm({
-      title: 'Give up your spot?',
-      confirmLabel: 'Cancel booking',
-      dismissLabel: 'Keep my spot',
-    });
-    if (isConfirmed) cancellation.mutate(key);
+  if (status === 'attended') {
+    return <Banner tone="success" icon={CircleCheck} message="You’re checked in." />;
   }
-
-  if (action === 'book') {
-    // A full practice stays bookable, because a spot may have opened since the screen loaded.
-    const disabledReason = refusal?.code === 'practiceFull' ? undefined : refusal?.message;
+  if (status === 'noShow') return <Banner message="You weren’t checked in at this practice." />;
+  if (status === 'booked') {
     return (
-      <Button
-        label="Book"
-        variant="primary"
-        onPress={() => booking.mutate(key)}
-        isBusy={booking.isPending}
-        disabledReason={disabledReason}
-      />
+      <>
+        <Banner tone="success" icon={CircleCheck} message="You have a spot." />
+        <Button
+          label="Cancel booking"
+          onPress={actions.confirmCancellation}
+          isBusy={actions.isCancelling}
+          disabledReason={getDisabledReason(option)}
+        />
+      </>
     );
   }
-  if (status === 'attended')
-    return <Banner tone="success" icon={CircleCheck} message="You’re checked in." />;
-  if (status === 'noShow') return <Banner message="You weren’t checked in at this practice." />;
+
+  const isWaitingForSpot = waitlistPosition !== null && option.refusal?.code === 'practiceFull';
   return (
     <>
-      <Banner tone="success" icon={CircleCheck} message="You have a spot." />
-      <Button
-        label="Cancel booking"
-        onPress={confirmCancellation}
-        isBusy={cancellation.isPending}
-        disabledReason={refusal?.message}
-      />
+      {waitlistPosition !== null && (
+        <Banner
+          tone="warning"
+          icon={Hourglass}
+          message={formatWaitlistPosition(waitlistPosition)}
+          action={{ label: 'Leave', onPress: actions.confirmLeavingWaitlist }}
+        />
+      )}
+      {!isWaitingForSpot && (
+        <Button
+          label="Book"
+          variant="primary"
+          onPress={actions.bookSpot}
+          isBusy={actions.isBooking || actions.isChangingWaitlist}
+          disabledReason={getDisabledReason(option)}
+        />
+      )}
+      <RemedyButton options={[option]} />
     </>
   );
 }

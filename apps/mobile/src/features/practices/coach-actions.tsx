@@ -3,6 +3,8 @@ import type { PracticeDetail } from '@runclub/contract/features/practices';
 import Activity from 'lucide-react-native/icons/activity';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useBackendMutation } from '../../backend/use-backend-mutation';
@@ -43,6 +45,19 @@ export function CoachActions({ practice }: { practice: PracticeDetail }): ReactN
           icon={ClipboardCheck}
           title="Roster and check-in"
           onPress={() => navigation.navigate('Session', { practiceId })}
+        />
+        {practice.waitlistCount > 0 && (
+          <ListRow
+            icon={Hourglass}
+            title="Waitlist"
+            subtitle={`${practice.waitlistCount} waiting`}
+            onPress={() => navigation.navigate('Waitlist', { practiceId })}
+          />
+        )}
+        <ListRow
+          icon={Megaphone}
+          title="Announce to those booked"
+          onPress={() => navigation.navigate('NewAnnouncement', { practiceId })}
         />
         <ListRow
           icon={Activity}

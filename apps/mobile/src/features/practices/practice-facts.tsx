@@ -12,25 +12,31 @@ import { Meter } from '../../ui/meter';
 import { Text } from '../../ui/text';
 import { formatTimeZone, getSpotsTone } from './practice-text';
 
-function Spots({ practice }: { practice: PracticeSummary }): ReactNode {
+interface PracticeFactsProps {
+  practice: PracticeSummary;
+  waitlistCount: number;
+}
+
+function Spots({ practice, waitlistCount }: PracticeFactsProps): ReactNode {
   const { capacity, spotsLeft } = practice;
   const tone = getSpotsTone(practice);
   return (
     <Column gap="sm">
       <Meter label="Spots taken" value={capacity - spotsLeft} max={capacity} />
-      <Row justify="space-between">
+      <Row justify="space-between" wrap>
         <Text variant="label" color={tone === 'muted' ? 'text' : tone}>
           {spotsLeft === 0 ? 'No spots left' : `${formatCount(spotsLeft, 'spot')} left`}
         </Text>
         <Text variant="detail" color="muted" tabular>
           {capacity - spotsLeft} of {capacity} taken
+          {waitlistCount > 0 && ` · ${waitlistCount} waiting`}
         </Text>
       </Row>
     </Column>
   );
 }
 
-export function PracticeFacts({ practice }: { practice: PracticeSummary }): ReactNode {
+export function PracticeFacts({ practice, waitlistCount }: PracticeFactsProps): ReactNode {
   const { club } = useAccount();
   const today = useToday();
   return (
@@ -56,7 +62,7 @@ export function PracticeFacts({ practice }: { practice: PracticeSummary }): Reac
             </Text>
           </Row>
         </Column>
-        {!practice.cancelled && <Spots practice={practice} />}
+        {!practice.cancelled && <Spots practice={practice} waitlistCount={waitlistCount} />}
       </Card>
     </>
   );

@@ -12,6 +12,7 @@ import { formatBookedChildren, getSpotsTone } from './practice-text';
 function getStatusBadge(practice: ScheduledPractice): BadgeProps {
   if (practice.cancelled) return { label: 'Cancelled', tone: 'danger' };
   if (practice.bookedAthleteIds.length > 0) return { label: 'Booked', tone: 'success' };
+  if (practice.isWaitlisted) return { label: 'Waitlist', tone: 'warning' };
   return {
     label: practice.spotsLeft === 0 ? 'Full' : `${practice.spotsLeft} left`,
     tone: getSpotsTone(practice),

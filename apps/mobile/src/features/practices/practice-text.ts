@@ -15,10 +15,14 @@ export function getSpotsTone({ spotsLeft }: PracticeSummary): Tone {
   return spotsLeft <= FEW_SPOTS ? 'warning' : 'muted';
 }
 
+export function getFirstName(name: string): string {
+  return name.split(' ')[0] ?? name;
+}
+
 /** `Mia and Leo`, or an empty string if none of the user's children is booked. */
 export function formatBookedChildren(practice: ScheduledPractice, athletes: Athlete[]): string {
   const firstNames = athletes
     .filter(({ id, kind }) => kind === 'youth' && practice.bookedAthleteIds.includes(id))
-    .map(({ name }) => name.split(' ')[0]);
+    .map(({ name }) => getFirstName(name));
   return [firstNames.slice(0, -1).join(', '), firstNames.at(-1)].filter(Boolean).join(' and ');
 }

@@ -18,6 +18,12 @@ export const practiceRoutes = {
     options: { title: 'Edit practice' },
     if: useIsCoach,
   },
+  Waitlist: {
+    screen: deferScreen('WaitlistScreen'),
+    linking: 'practices/:practiceId/waitlist',
+    options: { title: 'Waitlist' },
+    if: useIsCoach,
+  },
   LaterPractices: {
     screen: deferScreen('LaterPracticesScreen'),
     linking: 'schedule/later',
