@@ -3,6 +3,7 @@ import { ApiError } from '@runclub/contract/errors';
 import type { Account } from '@runclub/contract/features/accounts';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
+import { useDevice } from '../device/device';
 import { LaunchScreen } from '../ui/launch-screen';
 import { useBackend } from './backend';
 import { removeForbiddenQueries } from './offline-policy';
@@ -18,6 +19,7 @@ function selectAccount({ clock: _clock, ...account }: Output<'me'>): Account {
 
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const backend = useBackend();
+  const { push } = useDevice();
   const queryClient = useQueryClient();
   const { token: storedToken, saveToken, discardToken } = useStoredToken();
   const isRestored = useStoredCache(storedToken);
@@ -63,10 +65,14 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
       async signOut() {
         if (!token) return;
         // Signing out works offline too: the unused session then expires on the server.
-        await Promise.allSettled([backend.call('signOut', {}, token), discardToken(token)]);
+        await Promise.allSettled([
+          backend.call('signOut', {}, token),
+          push.unregister(),
+          discardToken(token),
+        ]);
       },
     }),
-    [account, backend, discardToken, queryClient, saveToken, token],
+    [account, backend, discardToken, push, queryClient, saveToken, token],
   );
 
   if (!account && !isSignedOut) {

@@ -47,7 +47,7 @@ export function createMemoryBackend(role: Role = 'member') {
     ...createPrivacyFunctions(store),
     ...createReportFunctions(store),
     ...createResultFunctions(store),
-    ...createRosterImportFunctions(store),
+    ...createRosterImportFunctions(),
     ...createWaitlistFunctions(store),
     ...createWallFunctions(store),
     ...createWorkoutFunctions(store),

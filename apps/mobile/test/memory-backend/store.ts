@@ -71,6 +71,7 @@ export function createStore(role: Role): Store {
         spotsLeft: 3,
         cancelled: false,
         bookedAthleteIds: [],
+        isWaitlisted: false,
       },
     ],
     workouts: [
