@@ -31,17 +31,18 @@ export async function enqueueJobs<Payload>(
     payload: payload ?? {},
     flags: job.getMemberId && [job.getMemberId(payload)],
   }));
+  // A job_spec is (identifier, payload, queue_name, run_at, max_attempts, job_key, priority, flags).
   await sql`
-    select from json_to_recordset(${JSON.stringify(entries)}) as entry (payload json, flags text[]),
-      graphile_worker.add_job(
-        ${job.name},
-        entry.payload,
-        flags := entry.flags,
-        priority := ${priority},
-        run_at := now() + make_interval(secs := ${delaySec}),
-        job_key := ${key ?? null},
-        job_key_mode := 'preserve_run_at'
-      )`.execute(db);
+    select from graphile_worker.add_jobs(
+      array(
+        select row(
+          ${job.name}::text, entry.payload, null, now() + make_interval(secs := ${delaySec}), null,
+          ${key ?? null}::text, ${priority}::smallint, entry.flags
+        )::graphile_worker.job_spec
+        from json_to_recordset(${JSON.stringify(entries)}) as entry (payload json, flags text[])
+      ),
+      job_key_preserve_run_at := true
+    )`.execute(db);
 }
 
 export function enqueueJob<Payload>(
