@@ -36,3 +36,8 @@ export function convertToPaceTime(result: RaceTime): RaceTime {
     ? { distance: '5k', timeSec: roundHalfUp(getFiveKEquivalent(result)) }
     : result;
 }
+
+export function isSourceOfPaces(result: RaceTime, paceTime: RaceTime | null): boolean {
+  const { distance, timeSec } = convertToPaceTime(result);
+  return distance === paceTime?.distance && timeSec === paceTime.timeSec;
+}

@@ -28,6 +28,7 @@ export default {
   getFamily: { allowed: SIGNED_IN, arrange: () => ({}) },
   addAthlete: { allowed: SIGNED_IN, arrange: () => ({ ...CHILD_FIELDS, consentVersion: '1' }) },
   updateAthlete: { allowed: OWNER, arrange: arrangeChildWith(CHILD_FIELDS) },
+  deleteAthlete: { allowed: OWNER, arrange: arrangeChildWith({}) },
   setEmergencyPhone: { allowed: SIGNED_IN, arrange: () => ({ emergencyPhone: '212 555 0142' }) },
   giveConsent: { allowed: OWNER, arrange: arrangeChildWith({ consentVersion: '1' }) },
   withdrawConsent: { allowed: OWNER, arrange: arrangeChildWith({}) },

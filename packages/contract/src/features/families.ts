@@ -96,6 +96,12 @@ export const familiesContract = {
     input: object({ athleteId: id(), ...childFields }),
     output: NO_OUTPUT,
   },
+  /** For the first guardian. Leaves only anonymous attendance. */
+  deleteAthlete: {
+    access: 'account',
+    input: object({ athleteId: id() }),
+    output: NO_OUTPUT,
+  },
   /** The caller's own. An empty string removes it. */
   setEmergencyPhone: {
     access: 'account',

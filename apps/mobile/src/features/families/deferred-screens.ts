@@ -1,4 +1,10 @@
-export { FamilyScreen } from './family-screen';
-export { EmergencyPhoneScreen } from './emergency-phone-screen';
+export { AddChildScreen } from './add-child-screen';
+export { ChildConsentScreen } from './child-consent-screen';
+export { ChildScreen } from './child-screen';
 export { ConsentScreen } from './consent-screen';
+export { EditChildScreen } from './edit-child-screen';
+export { EmergencyPhoneScreen } from './emergency-phone-screen';
+export { FamilyScreen } from './family-screen';
+export { GuardianInvitationScreen } from './guardian-invitation-screen';
 export { GuardianRequestsScreen } from './guardian-requests-screen';
+export { ProposeGuardianScreen } from './propose-guardian-screen';

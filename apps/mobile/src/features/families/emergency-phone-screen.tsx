@@ -1,5 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useAccount } from '../../backend/session';
+import { TextField } from '../../forms/fields';
+import { useBackendForm } from '../../forms/use-backend-form';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 
 export function EmergencyPhoneScreen(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const ownAthlete = useAccount().athletes.find(({ kind }) => kind === 'self');
+  const { control, submit, isSubmitting } = useBackendForm('setEmergencyPhone', {
+    defaultValues: { emergencyPhone: ownAthlete?.emergencyPhone ?? '' },
+    successMessage: 'Emergency phone saved',
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <Screen
+      footer={<Button label="Save" variant="primary" onPress={submit} isBusy={isSubmitting} />}
+    >
+      <Text>Who should a coach call if something happens to you at a practice?</Text>
+      <TextField
+        control={control}
+        name="emergencyPhone"
+        label="Emergency phone"
+        hint="Only coaches see it. Leave it empty to remove it."
+        inputMode="tel"
+        autoComplete="off"
+        onSubmitEditing={submit}
+      />
+    </Screen>
+  );
 }

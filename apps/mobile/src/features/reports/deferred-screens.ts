@@ -1,1 +1,2 @@
+export { AbsenceReportScreen } from './absence-report-screen';
 export { ReportsScreen } from './reports-screen';

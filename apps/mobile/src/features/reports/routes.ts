@@ -8,4 +8,10 @@ export const reportRoutes = {
     options: { title: 'Reports' },
     if: requirePermission('coach'),
   },
+  AbsenceReport: {
+    screen: deferScreen('AbsenceReportScreen'),
+    linking: 'coach/reports/away',
+    options: { title: 'Away three weeks' },
+    if: requirePermission('coach'),
+  },
 };

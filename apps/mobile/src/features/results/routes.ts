@@ -12,6 +12,21 @@ export const resultRoutes = {
     linking: 'athletes/:athleteId',
     options: { title: 'Records and history' },
   },
+  AttendedPractices: {
+    screen: deferScreen('AttendedPracticesScreen'),
+    linking: 'athletes/:athleteId/practices',
+    options: { title: 'Attended practices' },
+  },
+  NewResult: {
+    screen: deferScreen('NewResultScreen'),
+    linking: 'athletes/:athleteId/results/new',
+    options: { title: 'Add result' },
+  },
+  EditResult: {
+    screen: deferScreen('EditResultScreen'),
+    linking: 'athletes/:athleteId/results/:resultId',
+    options: { title: 'Correct result' },
+  },
   TimeTrial: {
     screen: deferScreen('TimeTrialScreen'),
     linking: 'practices/:practiceId/time-trial',

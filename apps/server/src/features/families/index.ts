@@ -4,6 +4,7 @@ import { acceptGuardianship } from './accept-guardianship';
 import { addAthlete } from './add-athlete';
 import { confirmGuardian } from './confirm-guardian';
 import { declineGuardianship } from './decline-guardianship';
+import { deleteAthlete } from './delete-athlete';
 import { exportConsents } from './export-consents';
 import { getFamily } from './get-family';
 import { giveConsent } from './give-consent';
@@ -20,6 +21,7 @@ export const familyHandlers: Handlers<typeof familiesContract> = {
   getFamily,
   addAthlete,
   updateAthlete,
+  deleteAthlete,
   setEmergencyPhone,
   giveConsent,
   withdrawConsent,

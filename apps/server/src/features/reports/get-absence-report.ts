@@ -3,6 +3,7 @@ import { addDays } from '@runclub/domain/calendar';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { SerializedOutput } from '../../http/handler';
+import { COVERING_MEMBER_IDS } from '../bookings/candidates';
 import { collectRows, loadReport } from './store';
 
 const ABSENCE_DAYS = 21;
@@ -33,9 +34,7 @@ export function getAbsenceReport({
         (select true from bookings where athlete_id = athletes.id and status = 'attended' limit 1))
       and exists (
         select from memberships
-        where status in ('trial', 'active', 'pastDue') and member_id = any(
-          athletes.member_id
-            || array(select guardian_id from guardianships where athlete_id = athletes.id)))
+        where status in ('trial', 'active', 'pastDue') and member_id = any(${COVERING_MEMBER_IDS}))
     order by last_date desc nulls last, name, id`;
 
   return loadReport(db, sql`json_build_object('athletes', ${collectRows(athletes)})`);
