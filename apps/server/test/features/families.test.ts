@@ -216,3 +216,19 @@ test('the consent export shows when each consent was given and withdrawn', async
     },
   ]);
 });
+
+test('a deleted child leaves attendance without a name', async ({ club }) => {
+  const { guardian, athleteId, practiceId, admin } = await arrangeFamily(club);
+  club.clock.set('2027-03-09T23:00:00Z');
+  await admin.call('checkIn', {
+    practiceId,
+    athleteId,
+    attended: true,
+    at: '2027-03-09T23:00:00Z',
+  });
+
+  await guardian.call('deleteAthlete', { athleteId });
+
+  const report = await admin.call('getAttendanceReport', { from: '2027-03-09', to: '2027-03-09' });
+  expect(report.athletes).toMatchObject([{ name: 'Former member', attendedCount: 1 }]);
+});

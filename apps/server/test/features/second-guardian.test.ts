@@ -162,10 +162,9 @@ describe('a second guardian', () => {
     expect((await family.second.call('getFamily')).children).toEqual([]);
   });
 
-  test('cannot revoke', async ({ club }) => {
+  test.for(['revokeGuardian', 'deleteAthlete'])('cannot call %s', async (name, { club }) => {
     const { second, athleteId } = await arrangeTwoGuardians(club);
-    const revoking = second.call('revokeGuardian', { athleteId });
-    await expect(revoking).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(second.call(name, { athleteId })).rejects.toMatchObject({ code: 'forbidden' });
   });
 
   test('cannot undo the first guardian’s withdrawal', async ({ club }) => {

@@ -1,0 +1,121 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createMemoryBackend } from './memory-backend';
+import { createId } from './memory-backend/store';
+import { fillField, pressControl, renderApp } from './support/render-app';
+
+const ATHLETE_ID = createId(3);
+const PRACTICE_ID = createId(4);
+
+async function layOutChart() {
+  const layout = { width: 320, height: 180 };
+  fireEvent(await screen.findByTestId('chart'), 'layout', { nativeEvent: { layout } });
+}
+
+async function createBackendWithResults() {
+  const backend = createMemoryBackend();
+  const fields = { athleteId: ATHLETE_ID, distance: '5k' };
+  await backend.call('addResult', { ...fields, timeSec: 1560, date: '2027-01-09' });
+  await backend.call('addResult', { ...fields, timeSec: 1510, date: '2027-02-13' });
+  return backend;
+}
+
+test('the race time editor reads the same digits by the chosen distance', async () => {
+  renderApp({ path: `athletes/${ATHLETE_ID}/race-time` });
+
+  await fillField('Time', '450');
+  await pressControl('Marathon', 'radio');
+
+  expect(await screen.findByText('4 hours 50 minutes')).toBeOnTheScreen();
+});
+
+test('the progress chart has faster times at the top of its axis', async () => {
+  renderApp({ path: `athletes/${ATHLETE_ID}`, backend: await createBackendWithResults() });
+
+  await layOutChart();
+
+  const chart = screen.getByRole('img', { name: 'Progress chart of 2 results' });
+  await waitFor(() => expect(chart).toHaveTextContent(/25:00.*25:30.*26:00.*26:30/));
+});
+
+test('deleting a result returns to a history without it', async () => {
+  renderApp({ path: `athletes/${ATHLETE_ID}`, backend: await createBackendWithResults() });
+
+  await pressControl(/5K in 25:10/);
+  await pressControl('Delete result');
+  await pressControl('Delete result');
+
+  expect(await screen.findByRole('img', { name: 'Progress chart of 1 result' })).toBeOnTheScreen();
+});
+
+test('a time trial keeps its times when saving fails offline', async () => {
+  const { backend, device } = renderApp({
+    path: `practices/${PRACTICE_ID}/time-trial`,
+    backend: createMemoryBackend('coach'),
+  });
+  await fillField('Time for Ben Okafor', '1958');
+
+  backend.isOffline = true;
+  await pressControl('Save times');
+
+  await waitFor(() => expect(device.toasts).toMatchObject([{ kind: 'error' }]));
+  expect(screen.getByLabelText('Time for Ben Okafor')).toHaveDisplayValue('1958');
+});
+
+test('the attendance chart’s axis reaches the busiest week', async () => {
+  renderApp({ path: 'coach/reports', backend: createMemoryBackend('coach') });
+
+  await layOutChart();
+
+  const chart = screen.getByRole('img', { name: 'Chart of check-ins by week' });
+  await waitFor(() => expect(chart).toHaveTextContent(/^86420/));
+});
+
+test('a coach exports the table and the range on screen', async () => {
+  const { device } = renderApp({ path: 'coach/reports', backend: createMemoryBackend('coach') });
+
+  await pressControl(/Last 12 weeks/);
+  await pressControl('Last 4 weeks', 'radio');
+  await pressControl('PRs', 'tab');
+  await pressControl('Export CSV');
+
+  await waitFor(() =>
+    expect(device.exportedFiles).toMatchObject([{ name: 'records-2027-02-15-to-2027-03-09.csv' }]),
+  );
+});
+
+test('a parent on the youth plan adds a first child from Home', async () => {
+  const backend = createMemoryBackend();
+  backend.store.account.membership.plan = 'youth';
+  renderApp({ backend });
+
+  await pressControl('Add child');
+  await fillField('Name', 'Mia Ruiz');
+  await fillField('Birth date', '2016-05-04');
+  await fillField('Emergency phone', '212 555 0100');
+  await pressControl('I agree to the consent text', 'checkbox');
+  await pressControl('Save');
+
+  await waitFor(() => expect(backend.store.account.athletes[1]?.name).toBe('Mia Ruiz'));
+});
+
+test('an invited guardian accepts from Home and sees the child in Family', async () => {
+  const backend = createMemoryBackend();
+  await backend.call('confirmGuardian', {});
+  renderApp({ backend });
+
+  await pressControl('Answer');
+  await pressControl('I agree to the consent text', 'checkbox');
+  await pressControl('Accept');
+
+  expect(await screen.findByRole('button', { name: /Noor Aziz/ })).toHaveTextContent(/Age 11/);
+});
+
+test('an adult’s emergency phone shows in Profile once saved', async () => {
+  renderApp({ path: 'profile' });
+
+  await pressControl(/Emergency phone/);
+  await fillField('Emergency phone', '+44 20 7946 0958');
+  await pressControl('Save');
+
+  expect(await screen.findByText('+44 20 7946 0958')).toBeOnTheScreen();
+});
