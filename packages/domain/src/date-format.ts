@@ -8,6 +8,11 @@ export function formatDate(date: CalendarDate): string {
   return format(parseCalendarDate(date), 'EEE d MMM yyyy');
 }
 
+/** `14 Mar 2027` */
+export function formatShortDate(date: CalendarDate): string {
+  return format(parseCalendarDate(date), 'd MMM yyyy');
+}
+
 /** `Sun 14 Mar` */
 export function formatDay(date: CalendarDate): string {
   return format(parseCalendarDate(date), 'EEE d MMM');

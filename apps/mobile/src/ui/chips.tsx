@@ -5,13 +5,19 @@ import { Text } from './text';
 import { createThemedStyles, MIN_TOUCH_SIZE, radius, space } from './theme';
 import { Touchable } from './touchable';
 
+interface ChipsProps<Value> extends SelectProps<Value> {
+  /** Narrows the padding and stretches the chips across the row. */
+  fill?: boolean;
+}
+
 /** Selects a value. The options wrap, so any number of them fits. */
 export function Chips<Value extends string | number>({
   label,
   options,
   value,
   onChange,
-}: SelectProps<Value>): ReactNode {
+  fill,
+}: ChipsProps<Value>): ReactNode {
   const styles = useStyles();
   return (
     <Row wrap role="radiogroup" aria-label={label}>
@@ -23,7 +29,7 @@ export function Chips<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, isSelected && styles.selected]}
+            style={[styles.chip, fill && styles.fill, isSelected && styles.selected]}
           >
             <Text variant="label" color={isSelected ? 'page' : 'text'}>
               {option.label}
@@ -46,5 +52,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.mutedTint,
   },
+  fill: { flexGrow: 1, paddingHorizontal: space.sm },
   selected: { backgroundColor: colors.text },
 }));

@@ -8,6 +8,9 @@ import { type DemoSeries, RECOVERY_RUN, WEEKLY_PROGRAM } from './weekly-program'
 const PAST_WEEK_COUNT = 9;
 const TOTAL_WEEK_COUNT = 18;
 
+/** From this week on two runners stop coming, so that the report of absent athletes has rows. */
+const ABSENCE_START_WEEK = 4;
+
 interface Participant {
   athleteId: string;
   guardianId: string;
@@ -19,7 +22,8 @@ function pickParticipants(
   series: DemoSeries,
   weekIndex: number,
 ): Participant[] {
-  const adults = [people.member, people.admin, ...people.runners];
+  const runners = weekIndex < ABSENCE_START_WEEK ? people.runners : people.runners.slice(0, -2);
+  const adults = [people.member, people.admin, ...runners];
   const everyone =
     series.program === 'youth'
       ? people.children
