@@ -2,7 +2,7 @@ import type { Instant } from '@runclub/domain/calendar';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 /** For `where(column, '=', matchAny(ids))`. Unlike `in`, the SQL is the same for every length. */
-export function matchAny<Value>(values: readonly Value[]): RawBuilder<Value> {
+export function matchAny<Value>(values: readonly Value[] | Expression<Value[]>): RawBuilder<Value> {
   return sql`any(${values})`;
 }
 

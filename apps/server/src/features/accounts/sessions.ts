@@ -3,6 +3,7 @@ import { SESSION_IDLE_DAYS } from '@runclub/domain/sign-in';
 import { subHours } from 'date-fns/subHours';
 import type { Caller, Context } from '../../context';
 import { collectStrings } from '../../db/expressions';
+import { precompileQuery } from '../../db/precompile-query';
 import { readSessionId, signToken } from './tokens';
 
 /** `last_used_at` is written at most this often, so that a read stays a read. */
@@ -26,15 +27,8 @@ export async function createSession(
   return signToken(settings, userId, session.id);
 }
 
-/** Reads role, suspension, membership and family on every call, so that a change applies at once. */
-export async function findCaller(
-  { db, now, settings }: Context,
-  token: string,
-): Promise<Caller | null> {
-  const sessionId = readSessionId(settings, token);
-  if (!sessionId) return null;
-
-  const row = await db
+const querySession = precompileQuery((db, sessionId: string) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
     .innerJoin('members', 'members.id', 'users.id')
@@ -55,7 +49,18 @@ export async function findCaller(
       ).as('childIds'),
     ])
     .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+    .compile(),
+);
+
+/** Reads role, suspension, membership and family on every call, so that a change applies at once. */
+export async function findCaller(
+  { db, now, settings }: Context,
+  token: string,
+): Promise<Caller | null> {
+  const sessionId = readSessionId(settings, token);
+  if (!sessionId) return null;
+
+  const [row] = await querySession(db, sessionId);
   if (!row || row.last_used_at < getSessionCutoff(now)) return null;
 
   if (row.last_used_at < subHours(now, TOUCH_INTERVAL_HOURS)) {

@@ -12,11 +12,24 @@ export function signToken(settings: Settings, userId: string, sessionId: string)
   return createSigner({ key: settings.sessionSecret, algorithm: 'HS256' })(claims);
 }
 
+type Verifier = (token: string) => TokenClaims;
+
+const verifiers = new WeakMap<Settings, Verifier>();
+
+/** Creating a verifier costs more than verifying a token. */
+function getVerifier(settings: Settings): Verifier {
+  const verifier =
+    verifiers.get(settings) ??
+    createVerifier({ key: settings.sessionSecret, algorithms: ['HS256'] });
+  verifiers.set(settings, verifier);
+  return verifier;
+}
+
 /** Null if the token is malformed or its signature is wrong. */
 export function readSessionId(settings: Settings, token: string): string | null {
-  const verify = createVerifier({ key: settings.sessionSecret, algorithms: ['HS256'] });
+  const verify = getVerifier(settings);
   try {
-    return (verify(token) as TokenClaims).sid;
+    return verify(token).sid;
   } catch {
     return null;
   }

@@ -8,6 +8,7 @@ import {
 import { type CallerContext, runInTransaction } from '../../context';
 import { Refusal } from '../../http/refusal';
 import { assertOwnAthlete } from '../athletes/ownership';
+import { queueAttempt } from './attempt-queue';
 import { type BookingKey, holdSpot, loadBookingState, lockBookingAttempt } from './store';
 
 async function bookUnderLock(
@@ -41,6 +42,6 @@ export async function attemptBooking(
 /** Idempotent, so that a retry after a lost reply is harmless. */
 export async function bookPractice(context: CallerContext, key: Input<'book'>): Promise<void> {
   assertOwnAthlete(context.caller, key.athleteId);
-  const refusal = await attemptBooking(context, key);
+  const refusal = await queueAttempt(key.practiceId, () => attemptBooking(context, key));
   if (refusal) throw new Refusal(refusal);
 }

@@ -45,7 +45,7 @@ export function hasCurrentConsent(guardianId: string | Expression<string>): RawB
 /** `guardianId` is the user who books. */
 export function selectCandidates(
   db: Database,
-  athleteIds: string[],
+  athleteIds: string[] | RawBuilder<string[]>,
   guardianId: string,
 ): SelectQueryBuilder<Tables, 'athletes', BookingCandidate> {
   return db

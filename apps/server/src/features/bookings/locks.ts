@@ -4,6 +4,7 @@
  */
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../db/database';
+import { precompileQuery } from '../../db/precompile-query';
 import { COVERING_MEMBER_IDS } from './candidates';
 
 function selectPracticesForUpdate(practiceIds: string[]): RawBuilder<unknown> {
@@ -22,17 +23,22 @@ interface BookingLocks {
   memberId?: string;
 }
 
+// The count is uncorrelated, so PostgreSQL evaluates it before it reads any membership.
+const executeLocks = precompileQuery(
+  (db, practiceIds: string[], athleteIds: string[], memberId: string | null) =>
+    sql`
+      select from memberships
+      where (select count(*) from (${selectPracticesForUpdate(practiceIds)}) as locked) >= 0
+        and member_id = any(${memberId}::uuid || array(
+          select unnest(${COVERING_MEMBER_IDS}) from athletes where id = any(${athleteIds})))
+      order by id
+      for no key update`.compile(db),
+);
+
 /** A membership's lock serializes the bookings that share a trial, and changes to the membership. */
 export async function lockPracticesAndMemberships(
   db: Database,
   { practiceIds, athleteIds, memberId }: BookingLocks,
 ): Promise<void> {
-  // The count is uncorrelated, so PostgreSQL evaluates it before it reads any membership.
-  await sql`
-    select from memberships
-    where (select count(*) from (${selectPracticesForUpdate(practiceIds)}) as locked) >= 0
-      and member_id = any(${memberId ?? null}::uuid || array(
-        select unnest(${COVERING_MEMBER_IDS}) from athletes where id = any(${athleteIds})))
-    order by id
-    for no key update`.execute(db);
+  await executeLocks(db, practiceIds, athleteIds, memberId ?? null);
 }

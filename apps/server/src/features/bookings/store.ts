@@ -3,6 +3,7 @@ import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from '
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { CallerContext, Context } from '../../context';
 import type { Database, Tables } from '../../db/database';
+import { precompileQuery } from '../../db/precompile-query';
 import { NotFound } from '../../http/refusal';
 import { selectSpotsLeft } from '../practices/store';
 import { selectCandidates } from './candidates';
@@ -63,23 +64,34 @@ function selectBookingState(
     .where('id', '=', practiceId);
 }
 
-export function loadBookingState(db: Database, key: BookingKey): Promise<BookingState> {
-  return selectBookingState(db, key).executeTakeFirstOrThrow(() => new NotFound('practice'));
+const queryBookingState = precompileQuery((db, practiceId: string, athleteId: string) =>
+  selectBookingState(db, { practiceId, athleteId }).compile(),
+);
+
+export async function loadBookingState(db: Database, key: BookingKey): Promise<BookingState> {
+  const [state] = await queryBookingState(db, key.practiceId, key.athleteId);
+  if (!state) throw new NotFound('practice');
+  return state;
 }
+
+const queryBookingAttempt = precompileQuery(
+  (db, practiceId: string, athleteId: string, guardianId: string) => {
+    const candidate = selectCandidates(db, sql`array[${athleteId}::uuid]`, guardianId);
+    return selectBookingState(db, { practiceId, athleteId })
+      .select(jsonObjectFrom(candidate).as('candidate'))
+      .compile();
+  },
+);
 
 /** Takes the locks for booking one athlete, then loads all that the booking rule needs. */
 export async function lockBookingAttempt(
   { db, caller }: CallerContext,
   key: BookingKey,
 ): Promise<BookingState & { candidate: BookingCandidate }> {
-  const athleteIds = [key.athleteId];
-  // Compiled first, so that other bookings do not wait on the lock for it.
-  const query = selectBookingState(db, key)
-    .select(jsonObjectFrom(selectCandidates(db, athleteIds, caller.id)).as('candidate'))
-    .compile();
-  await lockPracticesAndMemberships(db, { practiceIds: [key.practiceId], athleteIds });
+  const { practiceId, athleteId } = key;
+  await lockPracticesAndMemberships(db, { practiceIds: [practiceId], athleteIds: [athleteId] });
 
-  const [state] = (await db.executeQuery(query)).rows;
+  const [state] = await queryBookingAttempt(db, practiceId, athleteId, caller.id);
   if (!state) throw new NotFound('practice');
   if (!state.candidate) throw new NotFound('athlete');
   return { ...state, candidate: state.candidate };

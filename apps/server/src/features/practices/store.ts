@@ -14,19 +14,20 @@ export const NOTICE_PRACTICE_COLUMNS = [
   'location_text as locationText',
 ] as const;
 
-/** The statuses are literals, so that a prepared plan can use the partial index `bookings_spots`. */
-const OCCUPYING_BOOKINGS = sql`bookings
-  where bookings.practice_id = practices.id and bookings.status in ('booked', 'attended')`;
-
 /** The spots left at the `practices` row in scope. */
 export function selectSpotsLeft(): RawBuilder<number> {
-  return sql`greatest(0, practices.capacity - (select count(*) from ${OCCUPYING_BOOKINGS}))`;
+  return sql`greatest(0, practices.capacity - practices.booked_count - practices.attended_count)`;
 }
 
 /** Those of `athleteIds` who hold a spot at the `practices` row in scope. */
 export function selectBookedAthleteIds(athleteIds: string[]): RawBuilder<string[]> {
+  // The first condition skips the lookups for most practices, and its array is built only once.
   return sql`array(
-    select athlete_id from ${OCCUPYING_BOOKINGS} and bookings.athlete_id = any(${athleteIds}))`;
+    select own.id from unnest(${athleteIds}::uuid[]) as own (id)
+    where (practices.attended_count > 0 or practices.id = any(array(
+        select practice_id from bookings where athlete_id = any(${athleteIds}) and status = 'booked')))
+      and (select status from bookings where practice_id = practices.id and athlete_id = own.id)
+        in ('booked', 'attended'))`;
 }
 
 export function selectPracticeSummaries(

@@ -1,6 +1,6 @@
 import type { CalendarDate, WallTime } from '@runclub/domain/calendar';
 import type { Program } from '@runclub/domain/practice';
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface PracticeTables {
   practices: {
@@ -18,5 +18,7 @@ export interface PracticeTables {
     workout_id: string | null;
     cancelled_at: Date | null;
     revision: Generated<number>;
+    booked_count: GeneratedAlways<number>;
+    attended_count: GeneratedAlways<number>;
   };
 }
