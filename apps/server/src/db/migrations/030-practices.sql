@@ -55,7 +55,7 @@ create table bookings (
 );
 create index bookings_spots on bookings (practice_id, athlete_id)
   where status in ('booked', 'attended');
-create index bookings_athlete on bookings (athlete_id, status);
+create index bookings_athlete on bookings (athlete_id, status) include (practice_id);
 create index bookings_booked_by on bookings (booked_by);
 create index bookings_trial on bookings (trial_membership_id)
   where trial_membership_id is not null;
