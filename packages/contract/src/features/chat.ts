@@ -44,6 +44,12 @@ export const chatContract = {
     input: object({}),
     output: declareOutput<{ threads: ThreadSummary[] }>(),
   },
+  /** Null if the practice has no thread or the caller is not one of its members. */
+  getThread: {
+    access: 'readChat',
+    input: object({ practiceId: id() }),
+    output: declareOutput<{ thread: ThreadSummary | null }>(),
+  },
   /** The latest `limit` messages, or with `cursor` only what is new. Marks them as read. */
   messages: {
     access: 'readChat',

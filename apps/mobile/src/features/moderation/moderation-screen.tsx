@@ -1,5 +1,23 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { ViewSwitcher } from '../../ui/view-switcher';
+import { HiddenContentList } from './hidden-content-list';
+import { ModerationQueue } from './moderation-queue';
+import { SuspensionList } from './suspension-list';
 
-export function ModerationScreen(): ReactNode {
-  return null;
+const VIEW_LABELS = { queue: 'Queue', hidden: 'Hidden', suspended: 'Suspended' };
+
+export function ModerationScreen({
+  route,
+}: StaticScreenProps<{ view?: keyof typeof VIEW_LABELS } | undefined>): ReactNode {
+  const requestedView = route.params?.view;
+  const view = requestedView && requestedView in VIEW_LABELS ? requestedView : 'queue';
+  return (
+    <>
+      <ViewSwitcher labels={VIEW_LABELS} view={view} />
+      {view === 'queue' && <ModerationQueue />}
+      {view === 'hidden' && <HiddenContentList />}
+      {view === 'suspended' && <SuspensionList />}
+    </>
+  );
 }

@@ -8,6 +8,17 @@ export const moderationRoutes = {
     options: { title: 'Moderation' },
     if: requirePermission('coach'),
   },
+  ReportContent: {
+    screen: deferScreen('ReportContentScreen'),
+    linking: 'report/:targetType/:targetId',
+    options: { title: 'Report' },
+    if: requirePermission('readWall'),
+  },
+  CommunityRules: {
+    screen: deferScreen('CommunityRulesScreen'),
+    linking: 'community/rules',
+    options: { title: 'Community rules' },
+  },
   BlockedUsers: {
     screen: deferScreen('BlockedUsersScreen'),
     linking: 'profile/blocked',

@@ -1,8 +1,33 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useAccount } from '../../backend/session';
+import { useBackendQuery } from '../../backend/use-backend-query';
+import { ViewSwitcher } from '../../ui/view-switcher';
+import { ThreadList } from '../chat/thread-list';
+import { WallFeed } from './wall-feed';
 
-export function CommunityScreen(
-  _props: StaticScreenProps<{ view?: 'wall' | 'chats' } | undefined>,
-): ReactNode {
-  return null;
+const THREAD_LIST_POLL_INTERVAL_MS = 20_000;
+
+export function CommunityScreen({
+  route,
+}: StaticScreenProps<{ view?: 'wall' | 'chats' } | undefined>): ReactNode {
+  const { readChat } = useAccount().permissions;
+  const threadQuery = useBackendQuery(
+    'listThreads',
+    {},
+    { enabled: readChat, pollIntervalMs: THREAD_LIST_POLL_INTERVAL_MS },
+  );
+  if (!readChat) return <WallFeed />;
+
+  const view = route.params?.view === 'chats' ? 'chats' : 'wall';
+  const unreadCount = threadQuery.data?.threads.reduce((sum, thread) => sum + thread.unreadCount, 0);
+  return (
+    <>
+      <ViewSwitcher
+        labels={{ wall: 'Wall', chats: unreadCount ? `Chats (${unreadCount})` : 'Chats' }}
+        view={view}
+      />
+      {view === 'chats' ? <ThreadList query={threadQuery} /> : <WallFeed />}
+    </>
+  );
 }

@@ -18,10 +18,10 @@ interface ThreadRow extends Omit<Thread, 'id' | 'state' | 'opens'> {
   durationMin: number;
 }
 
-type ThreadQuery = SelectQueryBuilder<Tables, 'practices', ThreadRow>;
+export type ThreadQuery = SelectQueryBuilder<Tables, 'practices', ThreadRow>;
 
 /** The practices whose thread the caller may read. */
-function selectThreads({ db, caller }: CallerContext): ThreadQuery {
+export function selectThreads({ db, caller }: CallerContext): ThreadQuery {
   const threads = db
     .selectFrom('practices')
     .select([

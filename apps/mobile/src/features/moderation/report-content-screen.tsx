@@ -1,0 +1,37 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ContentType } from '@runclub/domain/content';
+import type { ReactNode } from 'react';
+import { ChoiceField, TextField } from '../../forms/fields';
+import { useBackendForm } from '../../forms/use-backend-form';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+
+const REASON_OPTIONS = [
+  'Harassment',
+  'Offensive content',
+  'Child safety',
+  'Privacy',
+  'Spam',
+  'Something else',
+].map((reason) => ({ value: reason, label: reason }));
+
+export function ReportContentScreen({
+  route,
+}: StaticScreenProps<{ targetType: ContentType; targetId: string }>): ReactNode {
+  const { targetType, targetId } = route.params;
+  const navigation = useNavigation();
+  const { control, submit, isSubmitting } = useBackendForm('report', {
+    defaultValues: { targetType, targetId, reason: '', details: '' },
+    successMessage: 'Report sent to the coaches',
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <Screen footer={<Button variant="primary" label="Send report" isBusy={isSubmitting} onPress={submit} />}>
+      <Text color="muted">A coach will review it. The author is never told who reported.</Text>
+      <ChoiceField control={control} name="reason" label="What’s wrong?" options={REASON_OPTIONS} />
+      <TextField control={control} name="details" label="Details (optional)" multiline />
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getQueryKey } from '../../backend/query-options';
+import { useAccount, useApi } from '../../backend/session';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Column } from '../../ui/layout';
+import { LoadError, QueryStatus } from '../../ui/query-status';
+import { getColumnStyle, ScreenFrame, useRefreshControl } from '../../ui/screen';
+import { Skeleton } from '../../ui/skeleton';
+import { space } from '../../ui/theme';
+import { useContentMenu } from '../content/content-menu';
+import { SuspendedBanner } from '../moderation/suspended-banner';
+import { CommentPreview } from './comment-preview';
+import { PostCard } from './post-card';
+
+const REFRESH_INTERVAL_MS = 60_000;
+
+export function WallFeed(): ReactNode {
+  const navigation = useNavigation();
+  const api = useApi();
+  const { permissions } = useAccount();
+  const openMenu = useContentMenu('post');
+  const query = useInfiniteQuery({
+    queryKey: getQueryKey('wall', {}),
+    queryFn: ({ pageParam }) => api.call('wall', { cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    subscribed: useIsFocused(),
+    // A refetch requests every loaded page, so the timer stops once the user has paged.
+    refetchInterval: ({ state }) => (state.data?.pages[1] ? false : REFRESH_INTERVAL_MS),
+  });
+  const posts = query.data?.pages.flatMap((page) => page.posts);
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  const nextPageStatus = query.isFetchNextPageError ? (
+    <LoadError error={query.error} onRetry={loadNextPage} />
+  ) : (
+    <Skeleton heights={[160]} />
+  );
+
+  return (
+    <ScreenFrame>
+      <FlashList
+        data={posts}
+        keyExtractor={(post) => post.id}
+        refreshControl={useRefreshControl(query)}
+        // By default a new post would be inserted above the viewport, where nobody sees it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
+        onEndReachedThreshold={1}
+        ListHeaderComponent={
+          <Column gap="md" style={[styles.item, styles.header]}>
+            {permissions.writeWall ? (
+              <Button
+                variant="primary"
+                icon={SquarePen}
+                label="New post"
+                onPress={() => navigation.navigate('NewPost')}
+              />
+            ) : (
+              <SuspendedBanner />
+            )}
+            <QueryStatus query={query} skeletonHeights={[320, 160, 160]} />
+            {posts?.length === 0 && (
+              <EmptyState
+                icon={Newspaper}
+                message="Nothing on the Wall yet. Share a run, a race or a question."
+              />
+            )}
+          </Column>
+        }
+        renderItem={({ item: post }) => (
+          <View style={styles.item}>
+            <PostCard post={post} onOpenMenu={() => openMenu(post)}>
+              <CommentPreview post={post} />
+            </PostCard>
+          </View>
+        )}
+        ListFooterComponent={<View style={styles.item}>{query.hasNextPage && nextPageStatus}</View>}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: space.xs },
+  item: { ...getColumnStyle(), paddingBottom: space.md },
+});
