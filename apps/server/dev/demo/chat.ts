@@ -67,7 +67,10 @@ export async function seedChat({ db, now, today }: Context, people: DemoPeople):
           practice_id: practice.id,
           author_id: (speaker !== 'coach' && practice.bookedIds[speaker]) || people.coach.id,
           text,
-          created_at: max([chatWindow.opensAt, subMinutes(endsAt, (conversation.length - index) * 13)]),
+          created_at: max([
+            chatWindow.opensAt,
+            subMinutes(endsAt, (conversation.length - index) * 13),
+          ]),
         })),
       )
       .returning('sequence')

@@ -94,7 +94,11 @@ async function insertPost(context: Context, people: DemoPeople, post: DemoPost):
 
   for (const [position, scene] of scenes.entries()) {
     const photo = await savePhoto(context, authorId, await renderScene(scene));
-    await db.updateTable('photos').set({ post_id: id, position }).where('id', '=', photo.id).execute();
+    await db
+      .updateTable('photos')
+      .set({ post_id: id, position })
+      .where('id', '=', photo.id)
+      .execute();
   }
   for (const [index, [author, commentText]] of comments.entries()) {
     await db

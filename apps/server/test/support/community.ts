@@ -1,12 +1,13 @@
 import { parseResponse } from '@runclub/contract/client';
 import { type Photo, PHOTOS_PATH } from '@runclub/contract/features/wall';
 import sharp from 'sharp';
+import { bookPractice } from './booking-actions';
 import type { TestClub, TestUser } from './test-club';
 
 /** Returns the id of a practice that starts tomorrow, so its chat is open, with `users` booked. */
 export async function addOpenThread(club: TestClub, users: TestUser[]) {
   const practiceId = await club.addPractice({ date: '2027-03-02' });
-  for (const user of users) await user.call('book', { practiceId, athleteId: user.athleteId });
+  for (const user of users) await bookPractice(user, practiceId);
   return practiceId;
 }
 
@@ -60,4 +61,8 @@ export async function uploadPhoto(club: TestClub, user: { token: string | null }
 
 export async function downloadPhoto(club: TestClub, url: string) {
   return Buffer.from(await (await fetch(club.url + url)).arrayBuffer());
+}
+
+export async function listWallTexts(user: TestUser) {
+  return (await user.call('wall')).posts.map((post) => post.text);
 }

@@ -24,7 +24,9 @@ export function PracticeChatLink({ practice }: { practice: PracticeDetail }): Re
         icon={MessagesSquare}
         title="Practice chat"
         subtitle={describeThreadState(thread)}
-        trailing={unreadCount > 0 ? <Badge tone="accent" label={`${unreadCount} unread`} /> : undefined}
+        trailing={
+          unreadCount > 0 ? <Badge tone="accent" label={`${unreadCount} unread`} /> : undefined
+        }
         onPress={() => navigation.navigate('PracticeChat', params, { pop: true })}
       />
     </ListCard>

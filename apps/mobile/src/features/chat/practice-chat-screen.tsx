@@ -36,15 +36,22 @@ function ThreadFooter({ thread, onSent }: { thread: Thread; onSent: () => void }
 
   if (state === 'upcoming') return <Banner icon={Clock} message={describeThreadState(thread)} />;
   if (state === 'readOnly') {
-    return <Banner icon={Lock} message="This chat is read-only. It closed a day after the practice." />;
+    return (
+      <Banner icon={Lock} message="This chat is read-only. It closed a day after the practice." />
+    );
   }
   if (!permissions.writeChat) return <SuspendedBanner />;
   return (
-    <ReplyBox label="Message" onSend={(reply) => send.mutateAsync({ practiceId, ...reply }).then(onSent)} />
+    <ReplyBox
+      label="Message"
+      onSend={(reply) => send.mutateAsync({ practiceId, ...reply }).then(onSent)}
+    />
   );
 }
 
-export function PracticeChatScreen({ route }: StaticScreenProps<{ practiceId: string }>): ReactNode {
+export function PracticeChatScreen({
+  route,
+}: StaticScreenProps<{ practiceId: string }>): ReactNode {
   const { practiceId } = route.params;
   const navigation = useNavigation();
   const list = useRef<FlatList<Content>>(null);
@@ -79,9 +86,11 @@ export function PracticeChatScreen({ route }: StaticScreenProps<{ practiceId: st
   const newestFirst = [...messages].reverse();
   return (
     <ScreenFrame
-      footer={<ThreadFooter thread={thread} onSent={() => list.current?.scrollToOffset({ offset: 0 })} />}
+      footer={
+        <ThreadFooter thread={thread} onSent={() => list.current?.scrollToOffset({ offset: 0 })} />
+      }
     >
-      <Column gap="sm" style={getColumnStyle()}>
+      <Column gap="sm" style={styles.header}>
         <ThreadHeader thread={thread} />
         {error && <Banner tone="warning" {...outage} />}
       </Column>
@@ -89,7 +98,11 @@ export function PracticeChatScreen({ route }: StaticScreenProps<{ practiceId: st
         <Column fill justify="center">
           <EmptyState
             icon={MessagesSquare}
-            message={thread.state === 'open' ? 'No messages yet. Say hello, or ask for a ride.' : 'No messages.'}
+            message={
+              thread.state === 'open'
+                ? 'No messages yet. Say hello, or ask for a ride.'
+                : 'No messages.'
+            }
           />
         </Column>
       ) : (
@@ -106,7 +119,7 @@ export function PracticeChatScreen({ route }: StaticScreenProps<{ practiceId: st
           renderItem={({ item, index }) => (
             <MessageRow
               message={item}
-              previousMessage={newestFirst[index + 1]}
+              previous={newestFirst[index + 1]}
               onOpenMenu={() => openMenu(item)}
             />
           )}
@@ -126,4 +139,7 @@ export function PracticeChatScreen({ route }: StaticScreenProps<{ practiceId: st
   );
 }
 
-const styles = StyleSheet.create({ messages: { ...getColumnStyle(), paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  header: { ...getColumnStyle(), paddingBottom: space.sm },
+  messages: { ...getColumnStyle(), paddingVertical: space.md },
+});

@@ -36,7 +36,10 @@ function ThreadRow({ thread }: { thread: ThreadSummary }): ReactNode {
   const isUnread = unreadCount > 0;
 
   return (
-    <Touchable onPress={() => navigation.navigate('PracticeChat', { practiceId })} style={styles.row}>
+    <Touchable
+      onPress={() => navigation.navigate('PracticeChat', { practiceId })}
+      style={styles.row}
+    >
       <Row gap="md">
         <Column fill>
           <Text variant="badge" color={cancelled ? 'danger' : 'muted'}>
@@ -48,7 +51,11 @@ function ThreadRow({ thread }: { thread: ThreadSummary }): ReactNode {
             {formatPreview(thread, account.id)}
           </Text>
         </Column>
-        {isUnread ? <Badge tone="accent" label={`${unreadCount} unread`} /> : <Icon source={ChevronRight} />}
+        {isUnread ? (
+          <Badge tone="accent" label={`${unreadCount} unread`} />
+        ) : (
+          <Icon source={ChevronRight} />
+        )}
       </Row>
     </Touchable>
   );

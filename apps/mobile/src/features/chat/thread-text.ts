@@ -3,5 +3,5 @@ import { formatDay } from '@runclub/domain/date-format';
 
 export function describeThreadState({ state, opens }: Thread): string {
   if (state === 'upcoming') return `Opens ${formatDay(opens.date)} at ${opens.time}`;
-  return state === 'open' ? 'With the coaches and everyone booked' : 'Read-only';
+  return state === 'open' ? 'Open now' : 'Read-only';
 }

@@ -7,7 +7,13 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { formatNearbyDay } from './nearby-day';
 
-export function Byline({ content, trailing }: { content: Content; trailing?: ReactNode }): ReactNode {
+export function Byline({
+  content,
+  trailing,
+}: {
+  content: Content;
+  trailing?: ReactNode;
+}): ReactNode {
   const { author, date, time } = content;
   const today = useToday();
   return (

@@ -21,7 +21,10 @@ const MEMBER_CHOICES = [
   { value: 'block', label: 'Block author', icon: Ban },
 ];
 
-const COACH_CHOICES = [...MEMBER_CHOICES, { value: 'hide', label: 'Hide for everyone', icon: EyeOff }];
+const COACH_CHOICES = [
+  ...MEMBER_CHOICES,
+  { value: 'hide', label: 'Hide for everyone', icon: EyeOff },
+];
 
 /** Call it in the screen, not in a row: an action can unmount the row before it completes. */
 export function useContentMenu(targetType: ContentType): OpenContentMenu {
@@ -70,7 +73,8 @@ export function useContentMenu(targetType: ContentType): OpenContentMenu {
       title: `${content.author.name}’s ${targetType}`,
       choices: account.permissions.coach ? COACH_CHOICES : MEMBER_CHOICES,
     });
-    if (action === 'report') navigation.navigate('ReportContent', { targetType, targetId: content.id });
+    if (action === 'report')
+      navigation.navigate('ReportContent', { targetType, targetId: content.id });
     if (action === 'block') await confirmBlock(content, onRemoved);
     if (action === 'hide') await confirmHiding(content, onRemoved);
   };

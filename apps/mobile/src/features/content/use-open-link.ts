@@ -5,6 +5,8 @@ import { useDevice } from '../../device/device';
 export function useOpenLink(): (url: string) => void {
   const { showToast } = useDevice();
   return function openLink(url) {
-    Linking.openURL(url).catch(() => showToast({ kind: 'error', message: 'This link doesn’t open' }));
+    Linking.openURL(url).catch(() =>
+      showToast({ kind: 'error', message: 'This link doesn’t open' }),
+    );
   };
 }

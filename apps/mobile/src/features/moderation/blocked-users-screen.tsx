@@ -25,7 +25,8 @@ export function BlockedUsersScreen(): ReactNode {
       {users && users.length > 0 && (
         <>
           <Text color="muted">
-            You don’t see each other’s posts, comments or messages. Coaches’ announcements still reach you.
+            You don’t see each other’s posts, comments or messages. Coaches’ announcements still
+            reach you.
           </Text>
           <ListCard>
             {users.map(({ id, name }) => (

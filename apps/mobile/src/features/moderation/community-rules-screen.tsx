@@ -54,9 +54,17 @@ export function CommunityRulesScreen(): ReactNode {
       <Section title="Contact the club">
         <ListCard>
           {contactEmail ? (
-            <ListRow icon={Mail} title={contactEmail} onPress={() => openLink(`mailto:${contactEmail}`)} />
+            <ListRow
+              icon={Mail}
+              title={contactEmail}
+              onPress={() => openLink(`mailto:${contactEmail}`)}
+            />
           ) : (
-            <ListRow icon={Mail} title="Talk to a coach" subtitle="The club has no contact address yet." />
+            <ListRow
+              icon={Mail}
+              title="Talk to a coach"
+              subtitle="The club has no contact address yet."
+            />
           )}
         </ListCard>
       </Section>

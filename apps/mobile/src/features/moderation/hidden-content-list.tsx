@@ -13,7 +13,10 @@ export function HiddenContentList(): ReactNode {
   return (
     <Screen query={query} skeletonHeights={[220, 220]}>
       {items?.length === 0 && (
-        <EmptyState icon={EyeOff} message="Nothing is hidden. What coaches hide can be restored here." />
+        <EmptyState
+          icon={EyeOff}
+          message="Nothing is hidden. What coaches hide can be restored here."
+        />
       )}
       {items?.map((item) => (
         <ModerationCard key={item.id} item={item}>

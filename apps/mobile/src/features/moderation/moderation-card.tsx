@@ -36,13 +36,18 @@ function ReasonList({ reasons }: { reasons: string[] }): ReactNode {
 }
 
 /** `children` are the actions. Links in the text are inert, because reported ones may be harmful. */
-export function ModerationCard({ item, children }: PropsWithChildren<{ item: ModerationItem }>): ReactNode {
+export function ModerationCard({
+  item,
+  children,
+}: PropsWithChildren<{ item: ModerationItem }>): ReactNode {
   const { author, rosterName, text, photos, reasons } = item;
   return (
     <Card>
       <Row wrap>
         <Badge label={describeLocation(item)} />
-        {item.visibility === 'underReview' && <Badge tone="warning" label="Hidden until reviewed" />}
+        {item.visibility === 'underReview' && (
+          <Badge tone="warning" label="Hidden until reviewed" />
+        )}
         {item.isAuthorSuspended && <Badge tone="danger" label="Author suspended" />}
       </Row>
       <Byline content={{ ...item, author: { ...author, name: rosterName } }} />

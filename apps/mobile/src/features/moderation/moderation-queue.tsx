@@ -16,7 +16,10 @@ export function ModerationQueue(): ReactNode {
   return (
     <Screen query={query} skeletonHeights={[280, 280]}>
       {query.data && openCount === 0 && (
-        <EmptyState icon={ShieldCheck} message="Nothing to review. You’ll be told of new reports." />
+        <EmptyState
+          icon={ShieldCheck}
+          message="Nothing to review. You’ll be told of new reports."
+        />
       )}
       {items.map((item) => (
         <ModerationCard key={item.id} item={item}>

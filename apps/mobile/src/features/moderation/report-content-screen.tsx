@@ -28,7 +28,11 @@ export function ReportContentScreen({
   });
 
   return (
-    <Screen footer={<Button variant="primary" label="Send report" isBusy={isSubmitting} onPress={submit} />}>
+    <Screen
+      footer={
+        <Button variant="primary" label="Send report" isBusy={isSubmitting} onPress={submit} />
+      }
+    >
       <Text color="muted">A coach will review it. The author is never told who reported.</Text>
       <ChoiceField control={control} name="reason" label="What’s wrong?" options={REASON_OPTIONS} />
       <TextField control={control} name="details" label="Details (optional)" multiline />

@@ -5,6 +5,10 @@ import { Banner } from '../../ui/banner';
 /** Takes the place of a composer. */
 export function SuspendedBanner(): ReactNode {
   return (
-    <Banner tone="warning" icon={Ban} message="Your account is suspended, so you can read but not post." />
+    <Banner
+      tone="warning"
+      icon={Ban}
+      message="Your account is suspended, so you can read but not post."
+    />
   );
 }

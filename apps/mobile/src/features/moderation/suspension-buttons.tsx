@@ -34,7 +34,10 @@ function SuspendSheet({ userId, name, onClose }: UserProps & { onClose: () => vo
   );
 }
 
-export function SuspendButton({ variant, ...user }: UserProps & Pick<ButtonProps, 'variant'>): ReactNode {
+export function SuspendButton({
+  variant,
+  ...user
+}: UserProps & Pick<ButtonProps, 'variant'>): ReactNode {
   const [isSheetOpen, setSheetOpen] = useState(false);
   return (
     <>
@@ -63,6 +66,11 @@ export function LiftSuspensionButton({
   }
 
   return (
-    <Button label="Lift suspension" isBusy={lift.isPending} disabledReason={disabledReason} onPress={confirmLift} />
+    <Button
+      label="Lift suspension"
+      isBusy={lift.isPending}
+      disabledReason={disabledReason}
+      onPress={confirmLift}
+    />
   );
 }

@@ -12,7 +12,10 @@ interface SuspensionSectionProps {
   suspensionReason: string | null;
 }
 
-export function SuspensionSection({ suspensionReason, ...user }: SuspensionSectionProps): ReactNode {
+export function SuspensionSection({
+  suspensionReason,
+  ...user
+}: SuspensionSectionProps): ReactNode {
   if (user.userId === useAccount().id) return null;
   return (
     <Section title="Suspension">

@@ -51,7 +51,9 @@ export function AttachmentField({ attachments, isEditable }: AttachmentFieldProp
             ))}
           </Row>
         )}
-        {canAdd && <Button icon={ImagePlus} label="Add photos" isBusy={isAdding} onPress={addPhotos} />}
+        {canAdd && (
+          <Button icon={ImagePlus} label="Add photos" isBusy={isAdding} onPress={addPhotos} />
+        )}
         {isAccessDenied && (
           <Banner
             icon={ImageOff}

@@ -20,7 +20,10 @@ export function CommunityScreen({
   if (!readChat) return <WallFeed />;
 
   const view = route.params?.view === 'chats' ? 'chats' : 'wall';
-  const unreadCount = threadQuery.data?.threads.reduce((sum, thread) => sum + thread.unreadCount, 0);
+  const unreadCount = threadQuery.data?.threads.reduce(
+    (sum, thread) => sum + thread.unreadCount,
+    0,
+  );
   return (
     <>
       <ViewSwitcher

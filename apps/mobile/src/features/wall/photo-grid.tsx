@@ -1,12 +1,9 @@
 import type { Photo } from '@runclub/contract/features/wall';
-import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useBackend } from '../../backend/backend';
 import { Column, Row } from '../../ui/layout';
 import { createThemedStyles, radius } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { getPhotoSource } from './photo-source';
+import { PhotoImage } from './photo-image';
 import { PhotoViewer } from './photo-viewer';
 
 /** The photo indexes of each column, by the number of photos. */
@@ -30,7 +27,6 @@ function getAspectRatio([first, second]: Photo[]): number {
 
 export function PhotoGrid({ photos }: { photos: Photo[] }): ReactNode {
   const styles = useStyles();
-  const { serverUrl } = useBackend();
   // Holds the photos too, because a list may recycle this view for another post meanwhile.
   const [viewer, setViewer] = useState<{ photos: Photo[]; initialIndex: number } | null>(null);
   const columns = COLUMN_LAYOUTS[photos.length];
@@ -46,12 +42,7 @@ export function PhotoGrid({ photos }: { photos: Photo[] }): ReactNode {
         onPress={() => setViewer({ photos, initialIndex: index })}
         style={styles.tile}
       >
-        <Image
-          source={getPhotoSource(serverUrl, photo, 'previewUrl')}
-          recyclingKey={photo.id}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
+        <PhotoImage photo={photo} />
       </Touchable>
     );
   }

@@ -1,5 +1,4 @@
 import type { Photo } from '@runclub/contract/features/wall';
-import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -7,12 +6,11 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef, useState } from 'react';
 import { Modal, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackend } from '../../backend/backend';
 import { IconButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles, MIN_ROW_HEIGHT, SchemeContext, space } from '../../ui/theme';
-import { getPhotoSource } from './photo-source';
+import { PhotoImage } from './photo-image';
 
 const MAX_ZOOM_SCALE = 3;
 
@@ -26,7 +24,6 @@ function PhotoPager({ photos, initialIndex, onClose }: PhotoViewerProps): ReactN
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const { serverUrl } = useBackend();
   const pager = useRef<ScrollView>(null);
   const [index, setIndex] = useState(initialIndex);
 
@@ -59,26 +56,26 @@ function PhotoPager({ photos, initialIndex, onClose }: PhotoViewerProps): ReactN
             style={{ width }}
             contentContainerStyle={styles.fill}
           >
-            <Image
-              source={getPhotoSource(serverUrl, photo, 'url')}
-              placeholder={getPhotoSource(serverUrl, photo, 'previewUrl')}
-              contentFit="contain"
-              placeholderContentFit="contain"
-              accessible
-              accessibilityLabel={`Photo ${photoIndex + 1}`}
-              style={styles.fill}
-            />
+            <PhotoImage photo={photo} label={`Photo ${photoIndex + 1}`} isFullSize />
           </ScrollView>
         ))}
       </ScrollView>
       <Row justify="center" gap="lg" style={styles.toolbar}>
         {photos.length > 1 && (
           <>
-            <IconButton icon={ChevronLeft} label="Previous photo" onPress={() => showPhoto(index - 1)} />
+            <IconButton
+              icon={ChevronLeft}
+              label="Previous photo"
+              onPress={() => showPhoto(index - 1)}
+            />
             <Text variant="label" tabular aria-live="polite">
               {index + 1} of {photos.length}
             </Text>
-            <IconButton icon={ChevronRight} label="Next photo" onPress={() => showPhoto(index + 1)} />
+            <IconButton
+              icon={ChevronRight}
+              label="Next photo"
+              onPress={() => showPhoto(index + 1)}
+            />
           </>
         )}
       </Row>

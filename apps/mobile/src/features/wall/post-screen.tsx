@@ -76,7 +76,10 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
 
   const { post, comments = [] } = query.data ?? {};
   const footer = permissions.writeWall ? (
-    <ReplyBox label="Add a comment" onSend={(reply) => addComment.mutateAsync({ postId, ...reply })} />
+    <ReplyBox
+      label="Add a comment"
+      onSend={(reply) => addComment.mutateAsync({ postId, ...reply })}
+    />
   ) : (
     <SuspendedBanner />
   );
@@ -95,9 +98,14 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
             <QueryStatus query={query} skeletonHeights={[240, 96, 96]} />
             {post && (
               <>
-                <PostCard post={post} onOpenMenu={() => openPostMenu(post, () => navigation.goBack())} />
+                <PostCard
+                  post={post}
+                  onOpenMenu={() => openPostMenu(post, () => navigation.goBack())}
+                />
                 <Text variant="label" color="muted" role="heading">
-                  {comments.length > 0 ? formatCount(comments.length, 'comment') : 'No comments yet'}
+                  {comments.length > 0
+                    ? formatCount(comments.length, 'comment')
+                    : 'No comments yet'}
                 </Text>
               </>
             )}

@@ -32,7 +32,10 @@ export function useAttachments(): Attachments {
   const [isAdding, setAdding] = useState(false);
   const [error, setError] = useState<string>();
 
-  const checkAccess = useCallback(() => void photos.isAccessDenied().then(setAccessDenied), [photos]);
+  const checkAccess = useCallback(
+    () => void photos.isAccessDenied().then(setAccessDenied),
+    [photos],
+  );
 
   useEffect(() => {
     checkAccess();

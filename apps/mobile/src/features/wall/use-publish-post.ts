@@ -51,7 +51,8 @@ export function usePublishPost(): PublishMutation {
     },
     onError(error) {
       // The server purges uploads that stay unposted for a day.
-      if (error instanceof ApiError && error.code === 'photoUnavailable') uploadedIds.current.clear();
+      if (error instanceof ApiError && error.code === 'photoUnavailable')
+        uploadedIds.current.clear();
     },
   });
 

@@ -12,7 +12,6 @@ import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { LoadError, QueryStatus } from '../../ui/query-status';
 import { getColumnStyle, ScreenFrame, useRefreshControl } from '../../ui/screen';
-import { Skeleton } from '../../ui/skeleton';
 import { space } from '../../ui/theme';
 import { useContentMenu } from '../content/content-menu';
 import { SuspendedBanner } from '../moderation/suspended-banner';
@@ -38,13 +37,19 @@ export function WallFeed(): ReactNode {
   const posts = query.data?.pages.flatMap((page) => page.posts);
 
   function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    // fetchNextPage would cancel a refetch, which may be removing a blocked author's posts.
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   }
 
   const nextPageStatus = query.isFetchNextPageError ? (
     <LoadError error={query.error} onRetry={loadNextPage} />
   ) : (
-    <Skeleton heights={[160]} />
+    <Button
+      variant="plain"
+      label="Show older posts"
+      isBusy={query.isFetching}
+      onPress={loadNextPage}
+    />
   );
 
   return (
@@ -80,7 +85,11 @@ export function WallFeed(): ReactNode {
         }
         renderItem={({ item: post }) => (
           <View style={styles.item}>
-            <PostCard post={post} onOpenMenu={() => openMenu(post)}>
+            <PostCard
+              post={post}
+              onOpenMenu={() => openMenu(post)}
+              onReadMore={() => navigation.navigate('Post', { postId: post.id })}
+            >
               <CommentPreview post={post} />
             </PostCard>
           </View>

@@ -7,7 +7,10 @@ import { isVisibleTo } from '../moderation/visibility';
 import { buildThread, selectListedThreads, selectThreads, type ThreadQuery } from './store';
 import { selectThreadUnreadCount } from './unread';
 
-async function loadSummaries(context: CallerContext, threads: ThreadQuery): Promise<ThreadSummary[]> {
+async function loadSummaries(
+  context: CallerContext,
+  threads: ThreadQuery,
+): Promise<ThreadSummary[]> {
   const { caller } = context;
   const rows = await threads
     .select((eb) => [
@@ -40,6 +43,9 @@ export async function getThread(
   context: CallerContext,
   { practiceId }: Input<'getThread'>,
 ): Promise<Output<'getThread'>> {
-  const [thread] = await loadSummaries(context, selectThreads(context).where('id', '=', practiceId));
+  const [thread] = await loadSummaries(
+    context,
+    selectThreads(context).where('id', '=', practiceId),
+  );
   return { thread: thread ?? null };
 }

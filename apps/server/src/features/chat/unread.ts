@@ -1,6 +1,8 @@
+import { getThreadId } from '@runclub/domain/chat';
 import { type RawBuilder, sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import { isVisibleTo } from '../moderation/visibility';
+import { markGatheredNoticeRead } from '../notices/mark-notices-read';
 import { selectListedThreads } from './store';
 
 /** The number of messages that the user has not read in the thread of the `practices` row in scope. */
@@ -25,10 +27,12 @@ export function selectUnreadChatCount(context: CallerContext): RawBuilder<number
 }
 
 export async function markThreadRead(
-  { db, caller }: CallerContext,
+  context: CallerContext,
   practiceId: string,
   sequence: number,
 ): Promise<void> {
+  const { db, caller } = context;
+  await markGatheredNoticeRead(context, getThreadId(practiceId));
   await db
     .insertInto('chat_reads')
     .values({ user_id: caller.id, practice_id: practiceId, last_read_sequence: sequence })

@@ -5,7 +5,7 @@ import { NotFound, Refusal } from '../../http/refusal';
 import { findThread } from '../chat/store';
 import { queueNotice } from '../notices/queue-notice';
 import { applyAutoHide } from './auto-hide';
-import { lockContent, type LockedContent } from './store';
+import { lockContent, type LockedContent, REPORT_NOTICE_KEY } from './store';
 
 /** Ignores blocks, so that an author cannot prevent a report by blocking the reader first. */
 async function canReport(context: CallerContext, content: LockedContent): Promise<boolean> {
@@ -25,9 +25,9 @@ async function notifyCoaches(transaction: CallerContext, content: LockedContent)
     kind: 'moderation',
     userIds: coaches.map((coach) => coach.id),
     title: 'New report to review',
-    body: `A member reported a ${content.type}.`,
+    body: `A member reported a ${content.type}`,
     path: '/coach/moderation',
-    gatherKey: 'reports',
+    gatherKey: REPORT_NOTICE_KEY,
   });
 }
 

@@ -2,8 +2,9 @@ import type { Input } from '@runclub/contract';
 import { canClearContent, getVisibilityAfterReview } from '@runclub/domain/moderation';
 import { type CallerContext, runInTransaction } from '../../context';
 import { NotFound, Refusal } from '../../http/refusal';
+import { markGatheredNoticeRead } from '../notices/mark-notices-read';
 import { changeVisibility } from './change-visibility';
-import { lockContent } from './store';
+import { lockContent, REPORT_NOTICE_KEY } from './store';
 
 /** Closes the target's open reports. A coach can also hide content that nobody has reported. */
 export async function reviewContent(
@@ -26,5 +27,6 @@ export async function reviewContent(
       .execute();
     const visibility = getVisibilityAfterReview(content.visibility, decision);
     await changeVisibility(transaction, content, visibility);
+    await markGatheredNoticeRead(transaction, REPORT_NOTICE_KEY);
   });
 }

@@ -4,6 +4,9 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database, Tables } from '../../db/database';
 import { CONTENT_TABLES } from './content';
 
+/** The `gatherKey` of the notices that tell coaches of new reports. */
+export const REPORT_NOTICE_KEY = 'reports';
+
 export interface LockedContent {
   type: ContentType;
   id: string;

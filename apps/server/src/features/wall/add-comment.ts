@@ -6,6 +6,7 @@ import { listRecipientIds } from '../moderation/recipients';
 import { loadOriginalId } from '../moderation/retries';
 import { isVisibleTo } from '../moderation/visibility';
 import { queueNotice } from '../notices/queue-notice';
+import { getCommentNoticeKey } from './store';
 
 export function addComment(
   context: CallerContext,
@@ -40,9 +41,9 @@ export function addComment(
       kind: 'comment',
       userIds: await listRecipientIds(transaction, [post.author_id], 'readWall'),
       title: 'New comment on your post',
-      body: 'Open your post to read it and reply.',
+      body: 'A member replied on the Wall',
       path: getContentPath('comment', postId),
-      gatherKey: `post_${postId}`,
+      gatherKey: getCommentNoticeKey(postId),
     });
     return comment;
   });

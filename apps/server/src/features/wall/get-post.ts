@@ -3,7 +3,8 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { CallerContext } from '../../context';
 import { NotFound } from '../../http/refusal';
 import { addClubTime, selectContent } from '../moderation/content';
-import { buildPost, selectVisibleComments, selectVisiblePosts } from './store';
+import { markGatheredNoticeRead } from '../notices/mark-notices-read';
+import { buildPost, getCommentNoticeKey, selectVisibleComments, selectVisiblePosts } from './store';
 
 export async function getPost(
   context: CallerContext,
@@ -17,6 +18,9 @@ export async function getPost(
     .where('id', '=', postId)
     .executeTakeFirst();
   if (!row) throw new NotFound('post');
+  if (row.content.author.id === context.caller.id) {
+    await markGatheredNoticeRead(context, getCommentNoticeKey(postId));
+  }
 
   return {
     post: buildPost(context, row),

@@ -11,18 +11,18 @@ import { savePhoto } from './save-photo';
 
 const MAX_UPLOAD_MEGABYTES = 10;
 
+function refuseMalformedForm(): never {
+  throw new InvalidInput({ file: 'Send one photo in a complete multipart form' });
+}
+
 async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
-  const file = await request
-    .file({ limits: { fileSize: MAX_UPLOAD_MEGABYTES * 1024 * 1024, parts: 4 } })
-    .then((part) => part?.toBuffer())
-    .catch((error: unknown) => {
-      if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-        const message = `Choose a photo of at most ${MAX_UPLOAD_MEGABYTES} MB`;
-        throw new Refusal({ code: 'tooLarge', message });
-      }
-      throw new InvalidInput({ body: 'Send a complete multipart form' });
-    });
-  if (!file) throw new InvalidInput({ file: 'Choose a photo' });
+  const part = await request.file().catch(refuseMalformedForm);
+  if (!part) refuseMalformedForm();
+  const file = await part.toBuffer().catch(refuseMalformedForm);
+  if (part.file.truncated) {
+    const message = `Choose a photo of at most ${MAX_UPLOAD_MEGABYTES} MB`;
+    throw new Refusal({ code: 'tooLarge', message });
+  }
   return file;
 }
 
@@ -30,7 +30,11 @@ export async function registerWallRoutes(
   app: FastifyInstance,
   dependencies: Dependencies,
 ): Promise<void> {
-  await app.register(multipart);
+  await app.register(multipart, {
+    limits: { fileSize: MAX_UPLOAD_MEGABYTES * 1024 * 1024, parts: 4 },
+    // The plugin's own check misses a file that is truncated at a chunk boundary.
+    throwFileSizeLimit: false,
+  });
 
   app.post(PHOTOS_PATH, async (request): Promise<Photo> => {
     const context = createContext(dependencies);

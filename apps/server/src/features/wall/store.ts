@@ -43,6 +43,11 @@ export function selectVisibleComments({
     .where(isVisibleTo('comments', caller.id));
 }
 
+/** The `gatherKey` of the notices about a post's comments. */
+export function getCommentNoticeKey(postId: string): string {
+  return `post_${postId}`;
+}
+
 export function buildPost(context: Context, { content, photos }: PostRow): Post {
   return {
     ...addClubTime(context, content),
