@@ -40,6 +40,11 @@ describe('the member list', () => {
     expect(await findMember(admin, newcomer.email)).toMatchObject({ trialEndsOn: '2027-03-14' });
   });
 
+  test('gives the last date on which an unstarted trial can be used', async ({ admin, club }) => {
+    const newcomer = await club.addUser(NEWCOMER);
+    expect(await findMember(admin, newcomer.email)).toMatchObject({ trialEndsOn: '2027-04-29' });
+  });
+
   test('exports as CSV in which a name stays text', async ({ admin, club }) => {
     await club.addUnclaimedMember({ name: '=SUM(A1)', renewsOn: '2027-04-02' });
     const { content } = await admin.call('exportMembers');

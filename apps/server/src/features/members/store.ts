@@ -1,7 +1,10 @@
 import { UNKNOWN_NAME } from '@runclub/contract/features/accounts';
 import type { MemberSummary } from '@runclub/contract/features/members';
-import { getTrialEnd, type TrialBooking } from '@runclub/domain/trial';
+import { addDays, type CalendarDate } from '@runclub/domain/calendar';
+import { getTrialExpiry } from '@runclub/domain/membership-schedule';
+import type { TrialBooking } from '@runclub/domain/trial';
 import { type RawBuilder, sql } from 'kysely';
+import { convertToClubTime } from '../../club-time';
 import type { Context } from '../../context';
 import { NotFound } from '../../http/refusal';
 import { selectTrialBookings } from '../bookings/candidates';
@@ -18,6 +21,17 @@ export function selectMembership(): RawBuilder<MemberSummary['membership']> {
     from memberships where member_id = members.id)`;
 }
 
+/** For the `members` row in scope. Null unless the member is on a trial. */
+function selectTrial(): RawBuilder<{
+  trialBookings: TrialBooking[];
+  trialGrantedOn: CalendarDate | null;
+} | null> {
+  return sql`(
+    select json_build_object(
+      'trialBookings', ${selectTrialBookings()}, 'trialGrantedOn', trial_granted_on)
+    from memberships where member_id = members.id and status = 'trial')`;
+}
+
 /** The adult's name where it is known, else the roster's. Null if `idColumn` is. */
 export function selectMemberName(idColumn: string): RawBuilder<string | null> {
   return sql`(
@@ -27,7 +41,10 @@ export function selectMemberName(idColumn: string): RawBuilder<string | null> {
 }
 
 /** Every member, in no order, or only the one with `memberId`. */
-export async function loadMembers({ db }: Context, memberId?: string): Promise<MemberSummary[]> {
+export async function loadMembers(
+  { db, settings }: Context,
+  memberId?: string,
+): Promise<MemberSummary[]> {
   const query = db
     .selectFrom('members')
     .leftJoin('users', 'users.id', 'members.id')
@@ -38,19 +55,27 @@ export async function loadMembers({ db }: Context, memberId?: string): Promise<M
       'users.display_name as displayName',
       'members.email',
       'members.role',
-      selectIsClaimed().as('isClaimed'),
+      'users.created_at as claimedAt',
       'members.invited_on as invitedOn',
       'users.suspension_reason as suspensionReason',
       selectMembership().as('membership'),
-      sql<TrialBooking[] | null>`(
-        select ${selectTrialBookings()} from memberships
-        where member_id = members.id and status = 'trial')`.as('trialBookings'),
+      selectTrial().as('trial'),
     ]);
   const rows = await (memberId ? query.where('members.id', '=', memberId) : query).execute();
-  return rows.map(({ trialBookings, ...member }) => ({
-    ...member,
-    trialEndsOn: trialBookings && getTrialEnd(trialBookings),
-  }));
+
+  return rows.map(({ claimedAt, trial, ...member }) => {
+    const trialExpiry =
+      trial &&
+      getTrialExpiry({
+        ...trial,
+        claimedOn: claimedAt && convertToClubTime(claimedAt, settings.timeZone).date,
+      });
+    return {
+      ...member,
+      isClaimed: claimedAt !== null,
+      trialEndsOn: trialExpiry && addDays(trialExpiry, -1),
+    };
+  });
 }
 
 /** A claim takes the same lock, and the second statement sees one that the lock waited for. */
