@@ -1,0 +1,65 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { MemberDetail } from '@runclub/contract/features/members';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactNode } from 'react';
+import { useBackendQuery } from '../../backend/use-backend-query';
+import { TextField } from '../../forms/fields';
+import { useBackendForm } from '../../forms/use-backend-form';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { ListCard } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+
+const EMAIL_INPUT_PROPS = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+} as const;
+
+function ChangeMemberEmailForm({ member }: { member: MemberDetail }): ReactNode {
+  const navigation = useNavigation();
+  const { control, submit, isSubmitting } = useBackendForm('changeMemberEmail', {
+    defaultValues: { memberId: member.id, email: '', repeatedEmail: '' },
+    successMessage: 'Email changed',
+    onSuccess() {
+      // An admin who changes their own email is signed out, which has already closed this screen.
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      footer={
+        <Button label="Change email" variant="primary" onPress={submit} isBusy={isSubmitting} />
+      }
+    >
+      <ListCard>
+        <ListRow title={member.name} subtitle={member.email} />
+      </ListCard>
+      <TextField control={control} name="email" label="New email" {...EMAIL_INPUT_PROPS} />
+      <TextField
+        control={control}
+        name="repeatedEmail"
+        label="Type it again"
+        onSubmitEditing={submit}
+        {...EMAIL_INPUT_PROPS}
+      />
+      {member.isClaimed && (
+        <Banner
+          tone="warning"
+          icon={LogOut}
+          message={`Whoever reads the new address gets this account. ${member.name} is signed out everywhere, and we tell the old address.`}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ChangeMemberEmailScreen({
+  route,
+}: StaticScreenProps<{ memberId: string }>): ReactNode {
+  const query = useBackendQuery('getMember', { memberId: route.params.memberId });
+  return query.data ? <ChangeMemberEmailForm member={query.data} /> : <Screen query={query} />;
+}
