@@ -1,65 +1,65 @@
-import { addDays, type CalendarDate, getWeekStart } from '@runclub/domain/calendar';
-import { formatRelativeDay, formatWeek } from '@runclub/domain/date-format';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { ATHLETE_KIND_BY_PROGRAM } from '@runclub/domain/practice';
 import Activity from 'lucide-react-native/icons/activity';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactNode, useState } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useAccount } from '../../backend/session';
 import { useBackendQuery } from '../../backend/use-backend-query';
-import { useToday } from '../../backend/use-club-clock';
-import { IconButton } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { AthleteSwitcher, useAthleteSelection } from '../athletes/athlete-switcher';
-import { WorkoutCard } from './workout-card';
-
-function WeekSwitcher({
-  weekStart,
-  onChange,
-}: {
-  weekStart: CalendarDate;
-  onChange: (weekStart: CalendarDate) => void;
-}): ReactNode {
-  return (
-    <Row justify="space-between">
-      <IconButton
-        icon={ChevronLeft}
-        label="Previous week"
-        onPress={() => onChange(addDays(weekStart, -7))}
-      />
-      <Text variant="row">{formatWeek(weekStart)}</Text>
-      <IconButton
-        icon={ChevronRight}
-        label="Next week"
-        onPress={() => onChange(addDays(weekStart, 7))}
-      />
-    </Row>
-  );
-}
+import { AthleteWorkout } from './athlete-workout';
+import { useWeekParam, WeekSwitcher } from './week-switcher';
+import { WorkoutDay } from './workout-day';
+import { ZonePaces } from './zone-paces';
 
 export function WeekWorkouts(): ReactNode {
-  const today = useToday();
-  const [weekStart, setWeekStart] = useState(getWeekStart(today));
+  const navigation = useNavigation();
+  const { permissions } = useAccount();
+  const week = useWeekParam(useRoute().params);
   const selection = useAthleteSelection();
-  const query = useBackendQuery('listWeekWorkouts', { weekStart });
+  const { athlete } = selection;
+  const query = useBackendQuery('listWeekWorkouts', { weekStart: week.weekStart });
+  const workouts = query.data?.workouts.filter(
+    ({ program }) => !program || ATHLETE_KIND_BY_PROGRAM[program] === athlete?.kind,
+  );
+
+  function openLibrary(): void {
+    navigation.navigate('Tabs', { screen: 'Training', params: { view: 'library' } });
+  }
 
   return (
     <Screen
       query={query}
-      header={<WeekSwitcher weekStart={weekStart} onChange={setWeekStart} />}
       skeletonHeights={[280, 280]}
+      header={
+        <>
+          <AthleteSwitcher selection={selection} />
+          {athlete && <ZonePaces athlete={athlete} />}
+          <WeekSwitcher {...week} />
+        </>
+      }
     >
-      <AthleteSwitcher selection={selection} />
-      {query.data?.workouts.length === 0 && (
-        <EmptyState icon={Activity} message="No workouts for this week yet." />
+      {permissions.coach && (
+        <Button
+          label="Plan the week"
+          icon={Pencil}
+          onPress={() => navigation.navigate('WorkoutPlanner', { week: week.weekStart })}
+        />
       )}
-      {query.data?.workouts.map((workout) => (
+      {workouts?.length === 0 && (
+        <EmptyState
+          icon={Activity}
+          message="No workouts for this week yet."
+          action={{ label: 'Browse the library', onPress: openLibrary }}
+        />
+      )}
+      {workouts?.map((workout) => (
         <Column key={workout.id} gap="sm">
-          <Text variant="label" color={workout.date === today ? 'accent' : 'muted'}>
-            {workout.date ? formatRelativeDay(workout.date, today) : 'Any day'}
-          </Text>
-          <WorkoutCard workout={workout} raceTime={selection.athlete?.raceTime ?? null} />
+          <WorkoutDay date={workout.date} />
+          <AthleteWorkout workout={workout} athlete={athlete} />
         </Column>
       ))}
     </Screen>

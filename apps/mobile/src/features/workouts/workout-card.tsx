@@ -1,13 +1,10 @@
 import type { Workout } from '@runclub/contract/features/workouts';
 import { formatDuration } from '@runclub/domain/duration';
 import {
-  formatPace,
   formatTimeRange,
   getFiveKEquivalent,
   getTargetTime,
-  type PaceUnit,
   type RaceTime,
-  UNIT_SYMBOLS,
   ZONE_EFFORTS,
   ZONE_LABELS,
 } from '@runclub/domain/paces';
@@ -20,11 +17,12 @@ import {
   SAMPLE_FIVE_K_SEC,
   type WorkoutBlock,
 } from '@runclub/domain/workout';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useAccount } from '../../backend/session';
 import { Card, Divider } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { PaceText } from './pace-text';
 import { WorkoutProfile } from './workout-profile';
 
 /** `1:58 a rep · 90 s rest` */
@@ -41,10 +39,9 @@ function describeReps({ step, rest }: WorkoutBlock, fiveKSec: number | null): st
 interface BlockRowProps {
   block: WorkoutBlock;
   fiveKSec: number | null;
-  unit: PaceUnit;
 }
 
-function BlockRow({ block, fiveKSec, unit }: BlockRowProps): ReactNode {
+function BlockRow({ block, fiveKSec }: BlockRowProps): ReactNode {
   const { step } = block;
   if (step.type === 'rest') return <Text color="muted">{formatStep(step)}</Text>;
   const isMainSet = step.type === 'run';
@@ -55,12 +52,7 @@ function BlockRow({ block, fiveKSec, unit }: BlockRowProps): ReactNode {
       <Row justify="space-between" align="baseline" gap="xs" wrap>
         <Text variant={isMainSet ? 'row' : 'label'}>{formatStep(step)}</Text>
         {fiveKSec !== null && (
-          <Text variant={isMainSet ? 'title' : 'label'} tabular>
-            {formatPace(fiveKSec, step.zone, unit)}
-            <Text variant="detail" color="muted">
-              /{UNIT_SYMBOLS[unit]}
-            </Text>
-          </Text>
+          <PaceText fiveKSec={fiveKSec} zone={step.zone} variant={isMainSet ? 'title' : 'label'} />
         )}
       </Row>
       {reps ? <Text variant="detail">{reps}</Text> : null}
@@ -71,13 +63,13 @@ function BlockRow({ block, fiveKSec, unit }: BlockRowProps): ReactNode {
   );
 }
 
-interface WorkoutCardProps {
+interface WorkoutCardProps extends PropsWithChildren {
   workout: Pick<Workout, 'title' | 'steps'>;
   /** Without one, the card shows effort words alone. */
   raceTime: RaceTime | null;
 }
 
-export function WorkoutCard({ workout, raceTime }: WorkoutCardProps): ReactNode {
+export function WorkoutCard({ workout, raceTime, children }: WorkoutCardProps): ReactNode {
   const { paceUnit } = useAccount();
   const fiveKSec = raceTime && getFiveKEquivalent(raceTime);
   const totals = fiveKSec === null ? null : getWorkoutTotals(workout.steps, fiveKSec);
@@ -98,9 +90,10 @@ export function WorkoutCard({ workout, raceTime }: WorkoutCardProps): ReactNode 
       {groupSteps(workout.steps).map((block, index) => (
         <Column key={index} gap="md">
           {index > 0 && <Divider />}
-          <BlockRow block={block} fiveKSec={fiveKSec} unit={paceUnit} />
+          <BlockRow block={block} fiveKSec={fiveKSec} />
         </Column>
       ))}
+      {children}
     </Card>
   );
 }

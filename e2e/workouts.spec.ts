@@ -1,0 +1,119 @@
+import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
+import { clickButton, expectAccessible, getVisibleText, openAs } from './support/actions';
+import { dragWithMouse, dragWithTouch } from './support/drag';
+import { test } from './support/fixtures';
+
+test('a coach builds a workout for a practice', async ({ page, club }) => {
+  const coach = await club.addUser({ role: 'coach' });
+  const practiceId = await club.addPractice();
+  await openAs(page, coach, `/practices/${practiceId}/workout`);
+
+  await clickButton(page, 'New workout');
+  await page.getByLabel('Title').fill('Quarters');
+  for (const type of ['Run', 'Rest']) {
+    await clickButton(page, 'Add step');
+    await page.getByRole('radio', { name: type }).click();
+    await clickButton(page, 'Add');
+  }
+  await expect(getVisibleText(page, '1:58 a rep · 90 s rest')).toBeVisible();
+  await expect(getVisibleText(page, '2.4 km · 19:16')).toBeVisible();
+  await expectAccessible(page);
+  await clickButton(page, 'Save workout');
+
+  await expect(page.getByRole('radio', { name: /Quarters/ })).toBeChecked();
+});
+
+for (const [input, drag] of Object.entries({ mouse: dragWithMouse, touch: dragWithTouch })) {
+  test.describe(`with ${input} input`, () => {
+    test.use({ hasTouch: input === 'touch' });
+
+    test('steps are reordered by dragging', async ({ page, club }) => {
+      const coach = await club.addUser({ role: 'coach' });
+      const workoutId = await club.addWorkout();
+      await openAs(page, coach, `/coach/workouts/${workoutId}`);
+      const handles = page.getByTestId('drag-handle');
+      const steps = page.getByRole('button', { name: /^(10 min|2 km|6 × 400|90 s)/ });
+
+      await drag(handles.nth(1), handles.nth(3));
+      await expect(steps).toHaveText([/10 min/, /400 m/, /90 s/, /2 km/]);
+      await drag(handles.nth(2), handles.nth(0));
+      await expect(steps).toHaveText([/90 s/, /10 min/, /400 m/, /2 km/]);
+      await clickButton(page, 'Save workout');
+
+      await expect
+        .poll(async () => (await coach.call('getWorkout', { workoutId })).steps)
+        .toMatchObject([
+          { type: 'rest' },
+          { type: 'warmup' },
+          { distanceM: 400 },
+          { distanceM: 2000 },
+        ]);
+    });
+  });
+}
+
+test('a coach copies last week', async ({ page, club }) => {
+  await club.addWorkout({ date: '2027-02-23' });
+  await openAs(page, await club.addUser({ role: 'coach' }), '/coach/workouts');
+  await clickButton(page, 'Copy last week');
+  await expect(page.getByRole('button', { name: /^Tomorrow Tempo and 400s/ })).toBeVisible();
+});
+
+test('a duplicate outlives its deleted original', async ({ page, club }) => {
+  await club.addWorkout({ title: 'Original' });
+  await openAs(page, await club.addUser({ role: 'coach' }), '/coach/workouts');
+
+  await clickButton(page, 'Duplicate Original');
+  await page.getByLabel('Title').fill('Variation');
+  await clickButton(page, 'Save workout');
+  await clickButton(page, 'Delete Original');
+  await clickButton(page, 'Delete workout');
+
+  await expect(page.getByRole('button', { name: /6 × 400 m interval/ })).toHaveText([/Variation/]);
+});
+
+test('a parent sees each athlete’s own workouts', async ({ page, club }) => {
+  const date = '2027-03-02';
+  await club.addWorkout({ title: 'Adult reps', practiceId: await club.addPractice({ date }) });
+  await club.addWorkout({
+    title: 'Junior reps',
+    practiceId: await club.addPractice({ date, program: 'youth' }),
+  });
+  const parent = await club.addUser();
+  await club.addChild(parent, { name: 'Mia Lund' });
+  await openAs(page, parent, '/training');
+  const workouts = page.getByRole('heading', { name: /reps$/ });
+
+  await expect(workouts).toHaveText(['Adult reps']);
+  await page.getByRole('radio', { name: /Mia/ }).click();
+  await expect(workouts).toHaveText(['Junior reps']);
+});
+
+test('the selected week survives a reload', async ({ page, club }) => {
+  await club.addWorkout({ title: 'Next week’s tempo', date: '2027-03-09' });
+  await openAs(page, await club.addUser(), '/training');
+
+  await clickButton(page, 'Next week');
+  await expect(page).toHaveURL(/week=2027-03-08/);
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Next week’s tempo' })).toBeVisible();
+});
+
+test('Send to watch downloads a FIT file', async ({ page, club }) => {
+  await club.addWorkout();
+  await openAs(
+    page,
+    await club.addUser({ raceTime: { distance: '5k', timeSec: 1500 } }),
+    '/training',
+  );
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, 'Send to watch'),
+  ]);
+
+  expect(download.suggestedFilename()).toBe('2027-03-01-tempo-and-400s.fit');
+  expect((await readFile(await download.path())).toString('ascii', 8, 12)).toBe('.FIT');
+});
