@@ -1,9 +1,8 @@
 /** Image and video views send no session token, so the permission to read travels in the path. */
-import { timingSafeEqual } from 'node:crypto';
 import { secondsInHour } from 'date-fns/constants';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import type { Context } from './context';
-import { computeKeyedHash } from './keyed-hash';
+import { areHashesEqual, computeKeyedHash } from './keyed-hash';
 
 /** Follows a feature's prefix in its route. */
 export const SIGNED_PATH_PATTERN = '/:expiresAt/:signature/:fileName';
@@ -37,8 +36,6 @@ export function getRemainingValiditySec(
   prefix: string,
   { expiresAt, signature, fileName }: SignedPathParams,
 ): number {
-  const actual = Buffer.from(signature);
-  const expected = Buffer.from(computeSignature(context, prefix, expiresAt, fileName));
-  if (actual.length !== expected.length || !timingSafeEqual(actual, expected)) return 0;
+  if (!areHashesEqual(signature, computeSignature(context, prefix, expiresAt, fileName))) return 0;
   return Math.max(0, Number(expiresAt) - getUnixTime(context.now));
 }
