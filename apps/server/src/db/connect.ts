@@ -38,7 +38,12 @@ export async function connectClient(databaseUrl: string): Promise<pg.Client> {
   return client;
 }
 
-export function createPool(databaseUrl: string, options: pg.PoolConfig): pg.Pool {
+interface PoolOptions extends Omit<pg.PoolConfig, 'onConnect'> {
+  /** The pool awaits this before it hands out a new connection, which pg's own types omit. */
+  onConnect?: (client: pg.ClientBase) => Promise<void>;
+}
+
+export function createPool(databaseUrl: string, options: PoolOptions): pg.Pool {
   return new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: POOL_CONNECTION_TIMEOUT_MS,

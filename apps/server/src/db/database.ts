@@ -52,15 +52,29 @@ const IDLE_TIMEOUT_MS = 180_000;
 /** Frees a connection whose database host has stopped answering without closing it. */
 const QUERY_TIMEOUT_MS = 30_000;
 
+export const PLANNER_SETTINGS = {
+  // Compiling takes several times as long as running even the largest report.
+  jit: 'off',
+  // The default suits spinning disks, and prefers scanning a table to a few dozen index lookups.
+  random_page_cost: '1.1',
+};
+
 // By default pg parses `date` to local midnight and leaves `count(*)` a string.
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+async function applyPlannerSettings(client: pg.ClientBase): Promise<void> {
+  await client.query('select set_config(key, value, false) from json_each_text($1)', [
+    PLANNER_SETTINGS,
+  ]);
+}
 
 export function openDatabase(databaseUrl: string): Database {
   const pool = createPool(databaseUrl, {
     max: POOL_SIZE,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    onConnect: applyPlannerSettings,
   });
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: createPreparingPool(pool) }) });
 }

@@ -29,6 +29,9 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const { status, details } = convertToRefusal(error);
-  if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url });
+  const hasClientLeft = 'code' in error && error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (status >= 500 && !hasClientLeft) {
+    request.log.error({ err: error, route: request.routeOptions.url });
+  }
   void reply.status(status).type('application/json; charset=utf-8').send({ error: details });
 }
