@@ -32,7 +32,8 @@ function createRecords({ db, getContext }: Deployment) {
 
   return {
     addUser,
-    addUsers: (count: number) => Promise.all(Array.from({ length: count }, () => addUser())),
+    addUsers: (count: number, fields = {}) =>
+      Promise.all(Array.from({ length: count }, () => addUser(fields))),
 
     /** Returns the id of a practice a week from today. */
     async addPractice(fields = {}) {
