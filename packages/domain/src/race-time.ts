@@ -37,6 +37,11 @@ export function convertToPaceTime(result: RaceTime): RaceTime {
     : result;
 }
 
+/** A result that also sets paces must pass both checks. */
+export function checkResult(result: RaceTime & { updatePaces?: boolean }): string | null {
+  return result.updatePaces ? checkPaceTime(convertToPaceTime(result)) : checkResultTime(result);
+}
+
 export function isSourceOfPaces(result: RaceTime, paceTime: RaceTime | null): boolean {
   const { distance, timeSec } = convertToPaceTime(result);
   return distance === paceTime?.distance && timeSec === paceTime.timeSec;

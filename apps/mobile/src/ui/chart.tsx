@@ -1,5 +1,5 @@
 import { type CalendarDate, countDaysBetween } from '@runclub/domain/calendar';
-import { formatDate } from '@runclub/domain/date-format';
+import { formatShortDate } from '@runclub/domain/date-format';
 import { formatDuration } from '@runclub/domain/duration';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -49,7 +49,7 @@ function ChartFrame({
       <Row justify={endDates.length > 1 ? 'space-between' : 'center'} style={styles.dates}>
         {endDates.map((date) => (
           <Text key={date} variant="badge" color="muted">
-            {date && formatDate(date)}
+            {date && formatShortDate(date)}
           </Text>
         ))}
       </Row>
@@ -84,5 +84,5 @@ export function TimeChart(props: ChartProps): ReactNode {
 
 const styles = StyleSheet.create({
   plot: { height: PLOT_HEIGHT + space.xl, overflow: 'hidden' },
-  dates: { paddingLeft: space.xxl, paddingTop: space.xs },
+  dates: { paddingLeft: space.xxl + space.lg, paddingTop: space.xs },
 });

@@ -65,9 +65,10 @@ describe('addAthlete', () => {
     expect(await listChildren(guardian)).toEqual([]);
   });
 
-  test('returns the same child for a retry', async ({ club }) => {
+  test('returns the same child for overlapping retries', async ({ club }) => {
     const guardian = await club.addUser();
-    expect(await addAthlete(guardian)).toEqual(await addAthlete(guardian));
+    const outputs = await Promise.all([1, 2, 3].map(() => addAthlete(guardian)));
+    expect(new Set(outputs.map(({ id }) => id)).size).toBe(1);
   });
 });
 

@@ -1,7 +1,8 @@
 import type { CalendarDate } from '@runclub/domain/calendar';
-import { DISTANCES } from '@runclub/domain/paces';
+import { DISTANCES, type RaceTime } from '@runclub/domain/paces';
+import { checkPaceTime, checkResult } from '@runclub/domain/race-time';
 import type { DatedRaceTime, ResultSource } from '@runclub/domain/records';
-import { array, boolean, number, object } from 'yup';
+import { array, boolean, number, object, type TestFunction } from 'yup';
 import { declareOutput, type FeatureContract, NO_OUTPUT } from '../define';
 import { calendarDate, choice, id } from '../fields';
 import type { Athlete } from './accounts';
@@ -39,14 +40,35 @@ export interface TimeTrialResult extends DatedRaceTime {
 
 export const TIME_FORMAT_MESSAGE = 'Enter a time, like 25:00 or 1:45:00';
 
-/** The limits depend on the distance, so `domain/race-time` checks them. */
 const timeSec = number()
   .typeError(TIME_FORMAT_MESSAGE)
   .required(TIME_FORMAT_MESSAGE)
   .integer(TIME_FORMAT_MESSAGE)
   .positive(TIME_FORMAT_MESSAGE);
 const distance = choice(DISTANCES);
-const resultFields = { distance, timeSec, date: calendarDate(), updatePaces: boolean() };
+
+type TimeFields = RaceTime & { updatePaces?: boolean; allowEquivalent?: boolean };
+
+/** The limits of a time depend on the fields beside it. */
+function createLimitTest(check: (fields: TimeFields) => string | null): TestFunction<number> {
+  return (value, context) => {
+    const message = value > 0 ? check(context.parent as TimeFields) : null;
+    return message === null || context.createError({ message });
+  };
+}
+
+const paceTimeSec = timeSec.test(
+  createLimitTest((fields) =>
+    fields.allowEquivalent ? checkResult({ ...fields, updatePaces: true }) : checkPaceTime(fields),
+  ),
+);
+
+const resultFields = {
+  distance,
+  timeSec: timeSec.test(createLimitTest(checkResult)),
+  date: calendarDate(),
+  updatePaces: boolean(),
+};
 
 export const resultsContract = {
   setRaceTime: {
@@ -54,7 +76,7 @@ export const resultsContract = {
     input: object({
       athleteId: id(),
       distance,
-      timeSec,
+      timeSec: paceTimeSec,
       /** The date of the race. Null marks an estimate, which is not recorded as a result. */
       date: calendarDate().nullable(),
       /** Lets a mile under eight minutes set paces through its 5K equivalent. */
@@ -93,6 +115,7 @@ export const resultsContract = {
     access: 'coach',
     input: object({ practiceId: id() }),
     output: declareOutput<{ results: TimeTrialResult[] }>(),
+    offlineDays: 28,
   },
   /** Changes only the athletes in `entries`, so that two coaches can share a roster. */
   saveTimeTrial: {

@@ -1,5 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { formatDate } from '@runclub/domain/date-format';
+import { formatShortDate } from '@runclub/domain/date-format';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
@@ -15,7 +15,7 @@ function ChildDetails({ child, consentText, query }: ChildProps): ReactNode {
   const navigation = useNavigation();
   return (
     <Screen query={query}>
-      <AthleteHeading name={child.name} detail={`Born ${formatDate(child.birthDate)}`} />
+      <AthleteHeading name={child.name} detail={`Born ${formatShortDate(child.birthDate)}`} />
       <ListCard>
         <ListRow icon={Phone} title="Emergency phone" subtitle={child.emergencyPhone} />
         <ListRow

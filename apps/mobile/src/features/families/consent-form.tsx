@@ -1,10 +1,31 @@
 import type { ConsentText } from '@runclub/contract/features/families';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useController } from 'react-hook-form';
 import type { BackendForm } from '../../forms/use-backend-form';
 import { Button } from '../../ui/button';
+import { CheckboxRow } from '../../ui/checkbox';
+import { Field } from '../../ui/field';
 import { Screen } from '../../ui/screen';
-import { ConsentCheckbox, ConsentTextCard } from './consent-field';
+import { ConsentTextCard } from './consent-text-card';
+
+/**
+ * Edits `consentVersion` of the enclosing FormProvider. The value is the version that was ticked,
+ * so the box clears itself if the club publishes a new text meanwhile.
+ */
+function ConsentCheckbox({ version }: { version: string }): ReactNode {
+  const { field, fieldState } = useController<{ consentVersion: string }>({
+    name: 'consentVersion',
+  });
+  return (
+    <Field error={fieldState.error?.message}>
+      <CheckboxRow
+        label="I agree to the consent text"
+        isChecked={field.value === version}
+        onChange={(isChecked) => field.onChange(isChecked ? version : '')}
+      />
+    </Field>
+  );
+}
 
 type ConsentFunction = 'addAthlete' | 'giveConsent' | 'acceptGuardianship';
 

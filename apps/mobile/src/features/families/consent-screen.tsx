@@ -1,5 +1,5 @@
 import type { PublishedConsentText } from '@runclub/contract/features/families';
-import { formatDate } from '@runclub/domain/date-format';
+import { formatShortDate } from '@runclub/domain/date-format';
 import { formatCount } from '@runclub/domain/text';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
@@ -19,7 +19,7 @@ import { textVariants } from '../../ui/theme';
 
 function describeVersion({ version, publishedOn, childCount }: PublishedConsentText): string {
   const children = formatCount(childCount, 'child', 'children');
-  return `Version ${version}, published ${formatDate(publishedOn)}. Accepted for ${children}.`;
+  return `Version ${version}, published ${formatShortDate(publishedOn)}. Accepted for ${children}.`;
 }
 
 interface ConsentEditorProps {
@@ -34,17 +34,14 @@ function ConsentEditor({ current, earlier, query }: ConsentEditorProps): ReactNo
   const { control, submit, isSubmitting, formState } = useBackendForm('publishConsentText', {
     defaultValues: { body: current.body },
     successMessage: 'Consent text published',
+    confirm: () =>
+      dialog.confirm({
+        title: 'Publish a new version?',
+        message: 'Every guardian must accept it before they next book. Existing bookings stay.',
+        confirmLabel: 'Publish',
+        variant: 'primary',
+      }),
   });
-
-  async function confirmPublication(): Promise<void> {
-    const isConfirmed = await dialog.confirm({
-      title: 'Publish a new version?',
-      message: 'Every guardian must accept it before they next book. Existing bookings stay.',
-      confirmLabel: 'Publish',
-      variant: 'primary',
-    });
-    if (isConfirmed) submit();
-  }
 
   return (
     <Screen
@@ -53,7 +50,7 @@ function ConsentEditor({ current, earlier, query }: ConsentEditorProps): ReactNo
         <Button
           label="Publish new version"
           variant="primary"
-          onPress={confirmPublication}
+          onPress={submit}
           isBusy={isSubmitting}
           disabledReason={formState.isDirty ? undefined : 'Edit the text to make a new version'}
         />

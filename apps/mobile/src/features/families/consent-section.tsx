@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Child, ConsentText } from '@runclub/contract/features/families';
-import { formatDate } from '@runclub/domain/date-format';
+import { formatShortDate } from '@runclub/domain/date-format';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -9,10 +9,10 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useDialog } from '../../ui/dialog';
 import { Section } from '../../ui/section';
-import { ConsentTextCard } from './consent-field';
+import { ConsentTextCard } from './consent-text-card';
 
 function describeConsent({ name, isPrimary, consent }: Child): string {
-  const acceptance = `You accepted version ${consent.version} on ${formatDate(consent.acceptedOn)}.`;
+  const acceptance = `You accepted version ${consent.version} on ${formatShortDate(consent.acceptedOn)}.`;
   switch (consent.status) {
     case 'current':
       return acceptance;

@@ -1,6 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Child } from '@runclub/contract/features/families';
+import { formatRelativeDay } from '@runclub/domain/date-format';
 import { getAge } from '@runclub/domain/family';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import FileCheck from 'lucide-react-native/icons/file-check';
 import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
@@ -33,19 +37,43 @@ function AthleteRow({
   );
 }
 
+function NextPracticeRow({ athleteId }: { athleteId: string }): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const practice = useBackendQuery('schedule', {}).data?.practices.find(
+    ({ date, bookedAthleteIds }) => date >= today && bookedAthleteIds.includes(athleteId),
+  );
+  return practice ? (
+    <ListRow
+      icon={CalendarCheck}
+      title={practice.title}
+      subtitle={`Booked · ${formatRelativeDay(practice.date, today)}, ${practice.time}`}
+      onPress={() => navigation.navigate('Practice', { practiceId: practice.id })}
+    />
+  ) : (
+    <ListRow
+      icon={CalendarPlus}
+      title="Book a practice"
+      onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Schedule' }))}
+    />
+  );
+}
+
 function ChildCard({ child }: { child: Child }): ReactNode {
   const navigation = useNavigation();
   const age = getAge(child.birthDate, useToday());
+  const isActive = child.consent.status !== 'withdrawn';
   return (
     <ListCard>
       <AthleteRow
         athlete={child}
         subtitle={`Age ${age} · Records and history`}
-        trailing={child.consent.status === 'withdrawn' ? <Badge label="Inactive" /> : undefined}
+        trailing={isActive ? undefined : <Badge label="Inactive" />}
       />
-      <Button
-        label="Details and consent"
-        variant="plain"
+      {isActive && <NextPracticeRow athleteId={child.id} />}
+      <ListRow
+        icon={FileCheck}
+        title="Details and consent"
         onPress={() => navigation.navigate('Child', { athleteId: child.id })}
       />
     </ListCard>

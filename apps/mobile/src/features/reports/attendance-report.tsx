@@ -51,6 +51,7 @@ function AttendanceSummary({ report }: { report: Report }): ReactNode {
           {formatCount(athleteCount, 'athlete')} · {formatCount(report.noShowCount, 'no-show')}
         </Text>
       </Column>
+      <Text variant="label">Check-ins by week</Text>
       <CountChart
         label="Chart of check-ins by week"
         points={report.weeks.map((week) => ({ date: week.weekStart, value: week.attendedCount }))}
@@ -88,6 +89,7 @@ export function AttendanceReport({ range, rangePicker }: ReportProps): ReactNode
             />
           </ListCard>
           <Chips
+            fill
             label="Table"
             options={listOptions(TABLE_LABELS)}
             value={table}

@@ -9,6 +9,13 @@ import { Text } from '../../ui/text';
 import { ReportLayout, type ReportRow } from './report-layout';
 import type { ReportProps } from './report-props';
 
+/** The most improved first. An athlete with nothing to compare counts as unchanged. */
+function sortByImprovement(athletes: AthleteProgress[]): AthleteProgress[] {
+  const getRank = ({ baseline, latest }: AthleteProgress): number =>
+    getImprovementSec(baseline ?? latest, latest);
+  return [...athletes].sort((a, b) => getRank(b) - getRank(a));
+}
+
 function createRow({ athleteId, name, baseline, latest }: AthleteProgress): ReportRow {
   return {
     key: athleteId,
@@ -23,7 +30,7 @@ function createRow({ athleteId, name, baseline, latest }: AthleteProgress): Repo
 
 export function ProgressReport({ range, rangePicker }: ReportProps): ReactNode {
   const query = useBackendQuery('getProgressReport', range);
-  const rows = query.data?.athletes.map(createRow);
+  const rows = query.data && sortByImprovement(query.data.athletes).map(createRow);
   return (
     <ReportLayout
       query={query}
@@ -36,8 +43,8 @@ export function ProgressReport({ range, rangePicker }: ReportProps): ReactNode {
     >
       {rows && rows.length > 0 && (
         <Text variant="detail" color="muted">
-          Times are 5K equivalents. Start is the last result before these dates, or else the first
-          within them.
+          5K equivalents, the most improved first. Start is the last result before these dates, or
+          else the first within them.
         </Text>
       )}
     </ReportLayout>

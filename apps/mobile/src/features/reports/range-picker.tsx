@@ -1,5 +1,5 @@
 import { isCalendarDate } from '@runclub/domain/calendar';
-import { formatDate } from '@runclub/domain/date-format';
+import { formatShortDate } from '@runclub/domain/date-format';
 import { checkReportRange, type DateRange, getRecentWeeks } from '@runclub/domain/report-range';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { type ReactNode, useState } from 'react';
@@ -62,13 +62,14 @@ export function RangePicker({ range, onChange }: RangePickerProps): ReactNode {
         <ListRow
           icon={CalendarRange}
           title={preset?.label ?? 'Custom dates'}
-          subtitle={`${formatDate(range.from)} – ${formatDate(range.to)}`}
+          subtitle={`${formatShortDate(range.from)} – ${formatShortDate(range.to)}`}
           onPress={() => setOpen(true)}
         />
       </ListCard>
       {isOpen && (
         <Sheet title="Dates" onClose={() => setOpen(false)}>
           <Chips
+            fill
             label="Range"
             options={PRESETS}
             value={preset?.value ?? null}

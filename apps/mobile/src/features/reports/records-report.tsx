@@ -1,5 +1,5 @@
 import type { ReportedRecord } from '@runclub/contract/features/reports';
-import { formatDate } from '@runclub/domain/date-format';
+import { formatShortDate } from '@runclub/domain/date-format';
 import { formatDuration } from '@runclub/domain/duration';
 import { DISTANCE_LABELS } from '@runclub/domain/paces';
 import { formatImprovement } from '@runclub/domain/records';
@@ -16,7 +16,7 @@ function createRow(record: ReportedRecord): ReportRow {
   return {
     key: `${athleteId}/${distance}`,
     title: name,
-    subtitle: `${DISTANCE_LABELS[distance]} · ${gain}\n${formatDate(date)}`,
+    subtitle: `${DISTANCE_LABELS[distance]} · ${gain}\n${formatShortDate(date)}`,
     cells: [formatDuration(timeSec)],
     athleteId,
   };

@@ -3,10 +3,13 @@ import type { AthleteHistory, RaceResult } from '@runclub/contract/features/resu
 import { formatDate } from '@runclub/domain/date-format';
 import { formatDuration } from '@runclub/domain/duration';
 import { DISTANCE_LABELS, formatRaceTime } from '@runclub/domain/paces';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -58,9 +61,10 @@ export function ResultsSection({ history }: SectionProps): ReactNode {
             title={formatRaceTime(result)}
             subtitle={describeResult(result)}
             trailing={
-              records.some(({ id }) => id === result.id) ? (
-                <Badge label="PR" tone="success" />
-              ) : undefined
+              <Row>
+                {records.some(({ id }) => id === result.id) && <Badge label="PR" tone="success" />}
+                <Icon source={Pencil} size={18} />
+              </Row>
             }
             onPress={() =>
               navigation.navigate('EditResult', { athleteId: athlete.id, resultId: result.id })

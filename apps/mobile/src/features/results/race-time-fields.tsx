@@ -18,7 +18,7 @@ export function DistanceChips(props: {
 }): ReactNode {
   return (
     <Field label="Distance">
-      <Chips label="Distance" options={DISTANCE_OPTIONS} {...props} />
+      <Chips fill label="Distance" options={DISTANCE_OPTIONS} {...props} />
     </Field>
   );
 }

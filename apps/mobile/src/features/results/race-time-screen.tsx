@@ -85,7 +85,7 @@ function RaceTimeForm({ athlete }: { athlete: Athlete }): ReactNode {
           name="date"
           mode="date"
           label="Race date"
-          hint="The race is also kept as a result, and counts toward PRs."
+          hint="The race is also kept as a result."
         />
       )}
       {paceTime && checkPaceTime(paceTime) === null && <PaceTable raceTime={paceTime} />}

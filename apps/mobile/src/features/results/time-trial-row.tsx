@@ -53,7 +53,6 @@ export function TimeTrialRow({
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={onNext}
-          selectTextOnFocus
         />
       </View>
     </Row>

@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { Roster } from '@runclub/contract/features/attendance';
 import { formatDay } from '@runclub/domain/date-format';
+import { formatCount } from '@runclub/domain/text';
 import Timer from 'lucide-react-native/icons/timer';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useRef, useState } from 'react';
@@ -8,9 +9,11 @@ import type { TextInput } from 'react-native';
 import { useBackendQuery } from '../../backend/use-backend-query';
 import { useToday } from '../../backend/use-club-clock';
 import { useDevice } from '../../device/device';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { CheckboxRow } from '../../ui/checkbox';
+import { useDialog } from '../../ui/dialog';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import type { QueryState } from '../../ui/query-status';
@@ -23,11 +26,18 @@ import { useTimeTrial } from './use-time-trial';
 function TimeTrialForm({ roster, query }: { roster: Roster; query: QueryState }): ReactNode {
   const { practice } = roster;
   const { showToast } = useDevice();
+  const dialog = useDialog();
   const timeTrial = useTimeTrial(practice.id, roster.entries);
   const [updatePaces, setUpdatePaces] = useState(false);
   const inputs = useRef<(TextInput | null)[]>([]);
   const { entries } = timeTrial;
   const timedCount = entries.filter(({ timeSec, error }) => timeSec !== null && !error).length;
+  const changeCount = entries.filter((entry) => entry.isChanged).length;
+
+  async function confirmDiscard(): Promise<void> {
+    const title = `Discard ${formatCount(changeCount, 'unsaved time')}?`;
+    if (await dialog.confirm({ title, confirmLabel: 'Discard' })) timeTrial.discardChanges();
+  }
 
   function submitTimes(): void {
     const invalidEntry = entries.find((entry) => entry.error !== null);
@@ -43,12 +53,19 @@ function TimeTrialForm({ roster, query }: { roster: Roster; query: QueryState })
     <Screen
       query={query}
       footer={
-        <Button
-          label="Save times"
-          variant="primary"
-          onPress={submitTimes}
-          isBusy={timeTrial.isSaving}
-        />
+        <>
+          {changeCount > 0 && (
+            <Text variant="detail" color="warning" align="center">
+              {formatCount(changeCount, 'time')} not saved yet, kept on this device
+            </Text>
+          )}
+          <Button
+            label="Save times"
+            variant="primary"
+            onPress={submitTimes}
+            isBusy={timeTrial.isSaving}
+          />
+        </>
       }
     >
       <Column gap="xs">
@@ -60,11 +77,9 @@ function TimeTrialForm({ roster, query }: { roster: Roster; query: QueryState })
         </Text>
       </Column>
       <DistanceChips value={timeTrial.distance} onChange={timeTrial.setDistance} />
-      <CheckboxRow
-        label="Update paces from these times"
-        isChecked={updatePaces}
-        onChange={setUpdatePaces}
-      />
+      {entries.some((entry) => entry.hasNewDistance) && (
+        <Banner tone="warning" message="Saving moves all of these times to this distance." />
+      )}
       <Text variant="detail" color="muted">
         {TIME_ENTRY_HINT} Leave a row empty for no result.
       </Text>
@@ -81,6 +96,14 @@ function TimeTrialForm({ roster, query }: { roster: Roster; query: QueryState })
           />
         ))}
       </ListCard>
+      <CheckboxRow
+        label="Update paces from these times"
+        isChecked={updatePaces}
+        onChange={setUpdatePaces}
+      />
+      {changeCount > 0 && (
+        <Button label="Discard changes" variant="plain" onPress={confirmDiscard} />
+      )}
     </Screen>
   );
 }
@@ -114,5 +137,5 @@ export function TimeTrialScreen({ route }: StaticScreenProps<{ practiceId: strin
       </Screen>
     );
   }
-  return <TimeTrialForm roster={roster} query={query} />;
+  return <TimeTrialForm key={practiceId} roster={roster} query={query} />;
 }

@@ -3,10 +3,9 @@ import { formatDuration } from '@runclub/domain/duration';
 import type { Distance } from '@runclub/domain/paces';
 import { checkResultTime } from '@runclub/domain/race-time';
 import { parseTypedTime } from '@runclub/domain/typed-time';
-import { useState } from 'react';
 import { useBackendMutation } from '../../backend/use-backend-mutation';
 import { useBackendQuery } from '../../backend/use-backend-query';
-import { useDiscardGuard } from '../../forms/use-discard-guard';
+import { EMPTY_DRAFT, type TimeTrialDraft, useTimeTrialDraft } from './use-time-trial-draft';
 
 interface Runner {
   athleteId: string;
@@ -19,6 +18,8 @@ export interface TimeTrialEntry extends Runner {
   timeSec: number | null;
   error: string | null;
   isChanged: boolean;
+  /** Whether saving would move a saved result to another distance. */
+  hasNewDistance: boolean;
   isNewRecord: boolean;
 }
 
@@ -28,21 +29,14 @@ interface TimeTrial {
   setDistance: (distance: Distance) => void;
   setText: (athleteId: string, text: string) => void;
   saveChanges: (options: { updatePaces: boolean }) => void;
+  discardChanges: () => void;
   isSaving: boolean;
 }
-
-/** What the coach has entered since the last save. */
-interface Draft {
-  distance?: Distance;
-  texts: Record<string, string>;
-}
-
-const EMPTY_DRAFT: Draft = { texts: {} };
 
 function createEntry(
   { athleteId, name }: Runner,
   saved: TimeTrialResult | undefined,
-  draft: Draft,
+  draft: TimeTrialDraft,
   distance: Distance,
 ): TimeTrialEntry {
   const savedText = saved ? formatDuration(saved.timeSec) : '';
@@ -58,6 +52,7 @@ function createEntry(
     timeSec,
     error: isChanged && text.trim() !== '' ? error : null,
     isChanged,
+    hasNewDistance,
     isNewRecord: !isChanged && saved?.isNewRecord === true,
   };
 }
@@ -66,14 +61,13 @@ function createEntry(
 export function useTimeTrial(practiceId: string, runners: Runner[]): TimeTrial {
   const savedResults = useBackendQuery('getTimeTrial', { practiceId }).data?.results ?? [];
   const mutation = useBackendMutation('saveTimeTrial', { successMessage: 'Times saved' });
-  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const [draft, setDraft] = useTimeTrialDraft(practiceId);
 
   const distance = draft.distance ?? savedResults[0]?.distance ?? '5k';
   const resultsByAthlete = new Map(savedResults.map((result) => [result.athleteId, result]));
   const entries = runners.map((runner) =>
     createEntry(runner, resultsByAthlete.get(runner.athleteId), draft, distance),
   );
-  useDiscardGuard(entries.some((entry) => entry.isChanged));
 
   function saveChanges({ updatePaces }: { updatePaces: boolean }): void {
     const sentEntries = entries
@@ -93,6 +87,7 @@ export function useTimeTrial(practiceId: string, runners: Runner[]): TimeTrial {
     setText: (athleteId, text) =>
       setDraft((current) => ({ ...current, texts: { ...current.texts, [athleteId]: text } })),
     saveChanges,
+    discardChanges: () => setDraft(EMPTY_DRAFT),
     isSaving: mutation.isPending,
   };
 }

@@ -1,6 +1,5 @@
 import type { Input, Output } from '@runclub/contract';
 import { type CallerContext, runInTransaction } from '../../context';
-import { selectAthletes } from '../athletes/store';
 import { recordConsent } from './consents';
 import { assertYouthBirthDate } from './validation';
 
@@ -10,7 +9,11 @@ async function findIdenticalChildId(
   { db, caller }: CallerContext,
   { name, birthDate, emergencyPhone }: ChildFields,
 ): Promise<string | undefined> {
-  const child = await selectAthletes(db, caller.athleteIds)
+  const child = await db
+    .selectFrom('guardianships')
+    .innerJoin('athletes', 'athletes.id', 'guardianships.athlete_id')
+    .select('athletes.id')
+    .where('guardian_id', '=', caller.id)
     .where('name', '=', name)
     .where('birth_date', '=', birthDate)
     .where('emergency_phone', '=', emergencyPhone)
@@ -44,6 +47,14 @@ export async function addAthlete(
   assertYouthBirthDate(fields.birthDate, context.today);
 
   return runInTransaction(context, async (transaction) => {
+    const { db, caller } = transaction;
+    // Makes a retry wait for an attempt that is still in flight.
+    await db
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', caller.id)
+      .forNoKeyUpdate()
+      .execute();
     const id =
       (await findIdenticalChildId(transaction, fields)) ?? (await insertChild(transaction, fields));
     await recordConsent(transaction, id, consentVersion);

@@ -1,7 +1,7 @@
 import type { Input, Output } from '@runclub/contract';
-import { sql } from 'kysely';
 import { type CallerContext, type Context, runInTransaction } from '../../context';
 import { InvalidInput, Refusal } from '../../http/refusal';
+import { listStaffIds } from '../accounts/staff';
 import { assertActive, assertOwnAthlete } from '../athletes/ownership';
 import { queueNotice } from '../notices/queue-notice';
 import { lockChild } from './guardianships';
@@ -23,15 +23,9 @@ async function assertNotOwnEmail({ db, caller }: CallerContext, email: string): 
 }
 
 async function notifyAdmins(transaction: Context): Promise<void> {
-  const admins = await transaction.db
-    .selectFrom('members')
-    .innerJoin('users', 'users.id', 'members.id')
-    .select('users.id')
-    .where('role', '=', sql.lit('admin'))
-    .execute();
   await queueNotice(transaction, {
     kind: 'family',
-    userIds: admins.map(({ id }) => id),
+    userIds: await listStaffIds(transaction.db, 'admin'),
     title: 'Second guardian to confirm',
     body: 'A parent has proposed a second guardian for their child.',
     path: '/admin/guardians',

@@ -2,13 +2,12 @@ import type { Input, Output } from '@runclub/contract';
 import { type CallerContext, runInTransaction } from '../../context';
 import { assertActive, loadVisibleAthlete } from '../athletes/ownership';
 import { insertResult, savePaceTimes } from './store';
-import { assertValidDate, assertValidTime } from './validation';
+import { assertValidDate } from './validation';
 
 export async function addResult(
   context: CallerContext,
   result: Input<'addResult'>,
 ): Promise<Output<'addResult'>> {
-  assertValidTime(result);
   assertValidDate(result.date, context.today);
 
   return runInTransaction(context, async (transaction) => {

@@ -1,12 +1,12 @@
 import type { Input } from '@runclub/contract';
 import type { CalendarDate } from '@runclub/domain/calendar';
+import { checkResult } from '@runclub/domain/race-time';
 import { sql } from 'kysely';
 import { type Context, runInTransaction } from '../../context';
 import type { Database } from '../../db/database';
 import { matchAny } from '../../db/expressions';
 import { InvalidInput, NotFound, Refusal } from '../../http/refusal';
 import { type AthleteTime, savePaceTimes } from './store';
-import { assertValidTime } from './validation';
 
 /** The validated times of `entries`, without those that remove a result. */
 function parseTimes({ entries, distance, updatePaces }: Input<'saveTimeTrial'>): AthleteTime[] {
@@ -15,7 +15,8 @@ function parseTimes({ entries, distance, updatePaces }: Input<'saveTimeTrial'>):
   }
   return entries.flatMap(({ athleteId, timeSec }, index) => {
     if (timeSec === null) return [];
-    assertValidTime({ distance, timeSec, updatePaces }, `entries[${index}].timeSec`);
+    const message = checkResult({ distance, timeSec, updatePaces });
+    if (message) throw new InvalidInput({ [`entries[${index}].timeSec`]: message });
     return { athleteId, distance, timeSec };
   });
 }

@@ -1,9 +1,7 @@
 import type { Input, Output } from '@runclub/contract';
-import { checkPaceTime, convertToPaceTime } from '@runclub/domain/race-time';
 import type { DatedRaceTime } from '@runclub/domain/records';
 import { type CallerContext, runInTransaction } from '../../context';
 import type { Database } from '../../db/database';
-import { InvalidInput } from '../../http/refusal';
 import { assertActive, loadVisibleAthlete } from '../athletes/ownership';
 import { type AthleteTime, insertResult, savePaceTimes } from './store';
 import { assertValidDate } from './validation';
@@ -23,10 +21,8 @@ async function isRecorded(db: Database, result: AthleteTime & DatedRaceTime): Pr
 /** Also records the race as it was run, unless it is an estimate or someone already entered it. */
 export async function setRaceTime(
   context: CallerContext,
-  { date, allowEquivalent, ...time }: Input<'setRaceTime'>,
+  { date, ...time }: Input<'setRaceTime'>,
 ): Promise<Output<'setRaceTime'>> {
-  const message = checkPaceTime(allowEquivalent ? convertToPaceTime(time) : time);
-  if (message) throw new InvalidInput({ timeSec: message });
   if (date) assertValidDate(date, context.today);
 
   return runInTransaction(context, async (transaction) => {

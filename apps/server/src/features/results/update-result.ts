@@ -1,13 +1,12 @@
 import type { Input } from '@runclub/contract';
 import { type CallerContext, runInTransaction } from '../../context';
 import { getResultSource, loadResultAthleteId, savePaceTimes } from './store';
-import { assertValidDate, assertValidTime } from './validation';
+import { assertValidDate } from './validation';
 
 export async function updateResult(
   context: CallerContext,
   { id, distance, timeSec, date, updatePaces }: Input<'updateResult'>,
 ): Promise<void> {
-  assertValidTime({ distance, timeSec, updatePaces });
   assertValidDate(date, context.today);
 
   await runInTransaction(context, async (transaction) => {
