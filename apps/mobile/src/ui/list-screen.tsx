@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { ListCardSlice } from './card';
 import { Column } from './layout';
 import { QueryStatus } from './query-status';
@@ -10,7 +9,6 @@ import { space } from './theme';
 interface ListScreenProps<Item> extends ComponentProps<typeof Screen> {
   items: Item[];
   getKey: (item: Item) => string;
-  /** Rows are recycled, so they keep no state of their own. */
   renderRow: (item: Item) => ReactNode;
 }
 
@@ -29,7 +27,7 @@ export function ListScreen<Item>({
   const columnStyle = getColumnStyle(width);
   return (
     <ScreenFrame footer={footer}>
-      <FlashList
+      <FlatList
         data={items}
         keyExtractor={getKey}
         renderItem={({ item, index }) => (
@@ -47,8 +45,10 @@ export function ListScreen<Item>({
           </Column>
         }
         contentContainerStyle={styles.content}
-        // Otherwise the list scrolls along with a row that a filter moves.
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={15}
+        windowSize={5}
+        // Lets the keyboard scroll rows that have no control of their own.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(query)}
       />

@@ -85,6 +85,17 @@ describe('attendance', () => {
       recentPractices: [{ date: '2027-02-16' }, { date: '2027-02-02' }],
     });
   });
+
+  test('the full list has the attended practices that the history leaves out', async ({ club }) => {
+    const user = await club.addUser();
+    for (const day of [1, 2, 3, 4, 5, 6]) await addBooking(club, user, `2027-02-0${day}`);
+    const input = { athleteId: user.athleteId };
+    const { recentPractices } = await user.call('athleteHistory', input);
+    expect((await user.call('listAttendedPractices', input)).practices).toMatchObject([
+      ...recentPractices,
+      { date: '2027-02-01' },
+    ]);
+  });
 });
 
 describe('records', () => {

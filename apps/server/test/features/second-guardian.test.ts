@@ -35,6 +35,11 @@ describe('a proposal', () => {
     ]);
   });
 
+  test('sends the admin a notice that opens the list', async ({ club }) => {
+    const { admin } = await arrangeProposal(club);
+    expect((await admin.call('listNotices')).notices).toMatchObject([{ path: '/admin/guardians' }]);
+  });
+
   test('tells the invitee nothing', async ({ club }) => {
     const invitee = await club.addUser(INVITEE);
     await arrangeProposal(club);

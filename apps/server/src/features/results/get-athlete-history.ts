@@ -1,14 +1,33 @@
 import type { Input } from '@runclub/contract';
-import type { AthleteHistory } from '@runclub/contract/features/results';
+import type { AthleteHistory, AttendedPractice } from '@runclub/contract/features/results';
 import { getFiveKEquivalent } from '@runclub/domain/paces';
 import { listRecords } from '@runclub/domain/records';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import type { CallerContext } from '../../context';
+import type { CallerContext, Context } from '../../context';
 import { loadVisibleAthlete } from '../athletes/ownership';
-import { selectAttendedPractices } from './store';
+import { selectPracticeHistory } from './store';
 
 const RECENT_PRACTICE_COUNT = 5;
+
+function selectAttendedCount(athleteId: string): RawBuilder<number> {
+  return sql`(select count(*) from bookings where athlete_id = ${athleteId} and status = 'attended')`;
+}
+
+/** Walks back from today and stops early, where a join would read the athlete's every booking. */
+function selectRecentPractices(
+  { db, today }: Context,
+  athleteId: string,
+): RawBuilder<AttendedPractice[]> {
+  const isAttended = sql<boolean>`(
+    select attended from bookings where practice_id = practices.id and athlete_id = ${athleteId})`;
+  return jsonArrayFrom(
+    selectPracticeHistory(db)
+      .where('date', '<=', today)
+      .where(isAttended)
+      .limit(sql<number>`least(${RECENT_PRACTICE_COUNT}, ${selectAttendedCount(athleteId)})`),
+  );
+}
 
 export async function getAthleteHistory(
   context: CallerContext,
@@ -26,12 +45,8 @@ export async function getAthleteHistory(
           .orderBy('date')
           .orderBy('sequence_number'),
       ).as('results'),
-      sql<number>`(
-        select count(*) from bookings where athlete_id = ${athleteId} and status = 'attended'
-      )`.as('attendedCount'),
-      jsonArrayFrom(selectAttendedPractices(db, athleteId).limit(RECENT_PRACTICE_COUNT)).as(
-        'recentPractices',
-      ),
+      selectAttendedCount(athleteId).as('attendedCount'),
+      selectRecentPractices(context, athleteId).as('recentPractices'),
     ])
     .executeTakeFirstOrThrow();
 

@@ -1,12 +1,17 @@
 import type { Input, Output } from '@runclub/contract';
 import type { CallerContext } from '../../context';
 import { loadVisibleAthlete } from '../athletes/ownership';
-import { selectAttendedPractices } from './store';
+import { selectPracticeHistory } from './store';
 
 export async function listAttendedPractices(
   context: CallerContext,
   { athleteId }: Input<'listAttendedPractices'>,
 ): Promise<Output<'listAttendedPractices'>> {
   const athlete = await loadVisibleAthlete(context, athleteId);
-  return { practices: await selectAttendedPractices(context.db, athlete.id).execute() };
+  const practices = await selectPracticeHistory(context.db)
+    .innerJoin('bookings', 'bookings.practice_id', 'practices.id')
+    .where('athlete_id', '=', athlete.id)
+    .where('status', '=', 'attended')
+    .execute();
+  return { practices };
 }

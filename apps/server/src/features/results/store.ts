@@ -71,16 +71,13 @@ export function selectPreviousBest(): RawBuilder<number | null> {
       and (earlier.date, earlier.sequence_number) < (results.date, results.sequence_number))`;
 }
 
-/** Newest first. */
-export function selectAttendedPractices(
+/** Newest first. The caller filters by athlete. */
+export function selectPracticeHistory(
   db: Database,
-  athleteId: string,
-): SelectQueryBuilder<Tables, 'bookings' | 'practices', AttendedPractice> {
+): SelectQueryBuilder<Tables, 'practices', AttendedPractice> {
   return db
-    .selectFrom('bookings')
-    .innerJoin('practices', 'practices.id', 'bookings.practice_id')
+    .selectFrom('practices')
     .select(['practices.id', 'title', 'practices.date', 'location_text as locationText'])
-    .where('athlete_id', '=', athleteId)
-    .where('status', '=', sql.lit('attended'))
+    .orderBy('practices.date', 'desc')
     .orderBy('practices.starts_at', 'desc');
 }
