@@ -181,6 +181,14 @@ describe('push', () => {
     expect(await screen.findByRole('button', { name: 'Book' })).toBeOnTheScreen();
   });
 
+  test('for a screen that this build lacks opens the list', async () => {
+    const device = createMemoryDevice();
+    device.push.launchPush = { ...PUSH_DATA, path: '/unknown/screen' };
+    renderApp({ device });
+
+    expect(await screen.findByText('Practice coming up')).toBeOnTheScreen();
+  });
+
   test('that is denied is replaced by a banner', async () => {
     const device = createMemoryDevice();
     device.push.permission = 'denied';

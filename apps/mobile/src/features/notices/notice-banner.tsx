@@ -32,17 +32,17 @@ export function NoticeBanner({ notice, onOpen, onDismiss }: NoticeBannerProps): 
     <View style={[getColumnStyle(), styles.overlay, { top: insets.top + MIN_ROW_HEIGHT }]}>
       <Row role="status" aria-label="New notification" gap="none" style={styles.banner}>
         <Touchable onPress={onOpen} style={styles.content}>
-          <Icon source={Bell} color="page" />
+          <Icon source={Bell} color="onAccent" />
           <Column fill>
-            <Text variant="label" color="page" numberOfLines={2}>
+            <Text variant="label" color="onAccent" numberOfLines={2}>
               {title}
             </Text>
-            <Text variant="detail" color="page" numberOfLines={3}>
+            <Text variant="detail" color="onAccent" numberOfLines={3}>
               {body}
             </Text>
           </Column>
         </Touchable>
-        <IconButton icon={X} label="Dismiss notification" color="page" onPress={onDismiss} />
+        <IconButton icon={X} label="Dismiss notification" color="onAccent" onPress={onDismiss} />
       </Row>
     </View>
   );
@@ -52,9 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
   overlay: { position: 'absolute', pointerEvents: 'box-none' },
   banner: {
     borderRadius: radius.card,
-    borderWidth: 2,
-    borderColor: colors.page,
-    backgroundColor: colors.text,
+    backgroundColor: colors.accent,
     boxShadow: `0 ${space.sm}px ${space.xl}px ${colors.scrim}`,
   },
   content: {

@@ -9,7 +9,12 @@ export function useOpenNotice(): (target: PushData) => void {
   const marking = useBackendMutation('markNoticesRead', { hasInlineError: true });
 
   return ({ noticeId, path }) => {
-    linkTo(path);
+    try {
+      linkTo(path);
+    } catch {
+      // The server can name a screen that an older build of the app does not have.
+      linkTo('/notices');
+    }
     marking.mutate({ noticeIds: [noticeId] });
   };
 }

@@ -1,8 +1,8 @@
-import { timingSafeEqual } from 'node:crypto';
 import { id } from '@runclub/contract/fields';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { createContext, type Dependencies } from '../../context';
 import { NotFound } from '../../http/refusal';
+import { areHashesEqual } from '../../keyed-hash';
 import { getEventFileName, getFeedFileName } from './links';
 import { renderEvent, renderFeed } from './render-calendar';
 
@@ -14,11 +14,7 @@ const ID_SCHEMA = id();
 
 /** The file name is the address's signature. */
 function assertFileName(actual: string, expected: string): void {
-  const actualBytes = Buffer.from(actual);
-  const expectedBytes = Buffer.from(expected);
-  if (actualBytes.length !== expectedBytes.length || !timingSafeEqual(actualBytes, expectedBytes)) {
-    throw new NotFound('calendar');
-  }
+  if (!areHashesEqual(actual, expected)) throw new NotFound('calendar');
 }
 
 function sendCalendar(reply: FastifyReply, fileName: string, content: string): FastifyReply {

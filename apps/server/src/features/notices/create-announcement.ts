@@ -3,7 +3,6 @@ import { formatPracticeLabel } from '@runclub/domain/practice-notices';
 import { subMinutes } from 'date-fns/subMinutes';
 import { sql } from 'kysely';
 import { type Context, runInTransaction } from '../../context';
-import { NotFound } from '../../http/refusal';
 import { IS_PARTICIPANT } from '../bookings/store';
 import { NOTICE_PRACTICE_COLUMNS } from '../practices/store';
 import { isInClubAudience } from './announcement-audience';
@@ -40,7 +39,7 @@ async function notifyPractice(
         where practice_id = practices.id and ${IS_PARTICIPANT})`.as('athleteIds'),
     )
     .where('id', '=', practiceId)
-    .executeTakeFirstOrThrow(() => new NotFound('practice'));
+    .executeTakeFirstOrThrow();
   await queuePracticeNotice(
     transaction,
     { practiceId, athleteIds: practice.athleteIds },

@@ -4,7 +4,7 @@ import { matchAny } from '../../db/expressions';
 import { enqueueJob, type Job } from '../../jobs/job';
 import { sendMailJob } from '../../jobs/send-mail-job';
 import { getClub } from '../club/get-club';
-import { isUnmuted } from './store';
+import { IS_UNREAD, isUnmuted } from './store';
 
 /** The text is read at delivery, so that the queue holds nothing of a deleted account. */
 export const mailNoticeJob: Job<{ noticeId: string }> = {
@@ -36,6 +36,7 @@ export async function queueFallbackMail(db: Database, noticeIds: string[]): Prom
     .selectFrom('notices')
     .select(['id', 'kind'])
     .where('id', '=', matchAny(noticeIds))
+    .where(IS_UNREAD)
     .where(isUnmuted())
     .execute();
   for (const { id, kind } of notices) {

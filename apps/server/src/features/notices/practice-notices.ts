@@ -1,5 +1,5 @@
 import type { NoticeKind } from '@runclub/domain/notice';
-import type { NoticePractice, NoticeText } from '@runclub/domain/practice-notices';
+import { getEnd, type NoticePractice, type NoticeText } from '@runclub/domain/practice-notices';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
@@ -80,6 +80,7 @@ export async function queueSeriesNotice<Practice extends NoticePractice>(
       ...linkToPractice(first.id),
       kind,
       userIds: [],
+      expiresAt: getEnd(first),
     };
     notice.userIds.push(userId);
     notices.set(key, notice);
