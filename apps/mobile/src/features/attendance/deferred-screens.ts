@@ -1,1 +1,3 @@
+export { EveryoneBackScreen } from './everyone-back-screen';
+export { PastPracticesScreen } from './past-practices-screen';
 export { SessionScreen } from './session-screen';

@@ -1,5 +1,125 @@
-import type { ReactNode } from 'react';
+import {
+  type NavigationProp,
+  type RouteProp,
+  useFocusEffect,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
+import type { PracticeSummary } from '@runclub/contract/features/practices';
+import { findCurrentPractice } from '@runclub/domain/attendance';
+import { formatRelativeDay } from '@runclub/domain/date-format';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import { type ReactNode, useCallback, useState } from 'react';
+import { useBackendQuery } from '../../backend/use-backend-query';
+import { useClubClock, useToday } from '../../backend/use-club-clock';
+import { Button } from '../../ui/button';
+import { ListCard } from '../../ui/card';
+import { Chips } from '../../ui/chips';
+import { EmptyState } from '../../ui/empty-state';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { CheckInList } from './check-in-list';
+
+/** The chosen practice is part of the Coach tab's address, so that it survives a reload. */
+type CoachParams = { Coach: { practiceId?: string } | undefined };
+
+/** Fixed while the screen has focus, so that the default practice never changes under a finger. */
+function useFocusTime(): Date {
+  const { getNow } = useClubClock();
+  const [focusTime, setFocusTime] = useState(getNow);
+  useFocusEffect(useCallback(() => setFocusTime(getNow()), [getNow]));
+  return focusTime;
+}
+
+function NoPracticeToday({
+  nextPractice,
+}: {
+  nextPractice: PracticeSummary | undefined;
+}): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  return (
+    <>
+      <EmptyState
+        icon={CalendarDays}
+        message="No practice today."
+        action={{ label: 'New practice', onPress: () => navigation.navigate('NewPractice') }}
+      />
+      <ListCard>
+        {nextPractice && (
+          <ListRow
+            icon={ClipboardCheck}
+            title={`Next: ${nextPractice.title}`}
+            subtitle={`${formatRelativeDay(nextPractice.date, today)} ${nextPractice.time}`}
+            onPress={() => navigation.navigate('Session', { practiceId: nextPractice.id })}
+          />
+        )}
+        <ListRow
+          icon={History}
+          title="Past practices"
+          subtitle="Correct who came"
+          onPress={() => navigation.navigate('PastPractices')}
+        />
+      </ListCard>
+    </>
+  );
+}
+
+function PracticePicker({
+  practices,
+  selectedId,
+}: {
+  practices: PracticeSummary[];
+  selectedId: string;
+}): ReactNode {
+  const navigation = useNavigation<NavigationProp<CoachParams, 'Coach'>>();
+  return (
+    <Chips
+      label="Practice"
+      options={practices.map(({ id, time, title }) => ({ value: id, label: `${time} ${title}` }))}
+      value={selectedId}
+      onChange={(practiceId) => navigation.setParams({ practiceId })}
+    />
+  );
+}
 
 export function TodaysSession(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const { params } = useRoute<RouteProp<CoachParams>>();
+  const today = useToday();
+  const focusTime = useFocusTime();
+  const query = useBackendQuery('schedule', {});
+
+  const practices = query.data?.practices ?? [];
+  const todaysPractices = practices.filter(({ date }) => date === today);
+  const selected =
+    todaysPractices.find(({ id }) => id === params?.practiceId) ??
+    findCurrentPractice(todaysPractices, focusTime);
+
+  if (!selected) {
+    const nextPractice = practices.find(({ date, cancelled }) => date > today && !cancelled);
+    return (
+      <Screen query={query}>{query.data && <NoPracticeToday nextPractice={nextPractice} />}</Screen>
+    );
+  }
+  return (
+    <CheckInList
+      practiceId={selected.id}
+      picker={
+        todaysPractices.length > 1 && (
+          <PracticePicker practices={todaysPractices} selectedId={selected.id} />
+        )
+      }
+      footer={
+        <Button
+          label="Past practices"
+          icon={History}
+          variant="plain"
+          onPress={() => navigation.navigate('PastPractices')}
+        />
+      }
+    />
+  );
 }

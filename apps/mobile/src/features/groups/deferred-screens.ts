@@ -1,1 +1,2 @@
-export {};
+export { GroupsScreen } from './groups-screen';
+export { TrackSheetScreen } from './track-sheet-screen';

@@ -1,0 +1,31 @@
+import type { PracticeSummary } from '@runclub/contract/features/practices';
+import { formatRelativeDay } from '@runclub/domain/date-format';
+import type { ReactNode } from 'react';
+import { useToday } from '../../backend/use-club-clock';
+import { Column } from '../../ui/layout';
+import { Meter } from '../../ui/meter';
+import { Text } from '../../ui/text';
+
+interface HeadCountProps {
+  practice: PracticeSummary;
+  count: number;
+  total: number;
+  /** Completes the heading, as in `14 of 18 here`. */
+  label: string;
+}
+
+export function HeadCount({ practice, count, total, label }: HeadCountProps): ReactNode {
+  const today = useToday();
+  return (
+    <Column gap="xs">
+      <Text variant="label" color="muted">
+        {practice.title} · {formatRelativeDay(practice.date, today)} {practice.time}
+      </Text>
+      <Text variant="hero" role="heading" aria-live="polite" tabular>
+        {count}
+        <Text variant="section" color="muted" tabular>{` of ${total} ${label}`}</Text>
+      </Text>
+      <Meter label={`Athletes ${label}`} value={count} max={total} tone="success" />
+    </Column>
+  );
+}
