@@ -4,6 +4,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { Linking } from 'react-native';
 import { createMemoryBackend } from './memory-backend';
 import { getRoster } from './memory-backend/attendance';
+import { createId } from './memory-backend/store';
 import { fillField, pressControl, renderApp } from './support/render-app';
 
 function renderSession(options = {}) {
@@ -15,7 +16,9 @@ function getServerRoster({ store }) {
 }
 
 function waitForStoredRoster(device) {
-  return waitFor(() => expect(device.storage.items.get('query-cache')).toMatch(/^(?=.*"roster")(?=.*Zoë Park)/));
+  return waitFor(() =>
+    expect(device.storage.items.get('query-cache')).toMatch(/^(?=.*"roster")(?=.*Zoë Park)/),
+  );
 }
 
 test('one tap checks an athlete in', async () => {
@@ -55,16 +58,25 @@ test('a walk-in is added offline to a roster that was only fetched ahead', async
   await fillField('Search or add a walk-in', 'zoe');
   await pressControl(/Zoë Park/);
 
-  expect(await screen.findByRole('checkbox', { checked: true })).toHaveTextContent(/Zoë Park.*Past due.*Walk-in.*Waiting to sync/);
+  expect(await screen.findByRole('checkbox', { checked: true })).toHaveTextContent(
+    /Zoë Park.*Past due.*Walk-in.*Waiting to sync/,
+  );
 });
 
 test('a refused check-in is undone and explained', async () => {
   const { backend } = renderSession();
-  backend.refuseCalls('checkIn', { code: 'practiceCancelled', message: 'This practice was cancelled' });
+  backend.refuseCalls('checkIn', {
+    code: 'practiceCancelled',
+    message: 'This practice was cancelled',
+  });
 
   await pressControl(/Ben Okafor/, 'checkbox');
 
-  expect(await screen.findByText('The check-in for Ben Okafor wasn’t saved. This practice was cancelled')).toBeOnTheScreen();
+  expect(
+    await screen.findByText(
+      'The check-in for Ben Okafor wasn’t saved. This practice was cancelled',
+    ),
+  ).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: /Ben Okafor/ })).not.toBeChecked();
 });
 
@@ -115,6 +127,18 @@ test('signing out warns about a check-in that has not synced', async () => {
   await pressControl('Sign out');
 
   expect(await screen.findByText(/Not synced yet: 1 roster change/)).toBeOnTheScreen();
+});
+
+test('the picker switches between today’s practices', async () => {
+  const backend = createMemoryBackend('coach');
+  const { practices } = backend.store;
+  practices.push({ ...practices[0], id: createId(40), title: 'Hill clinic' });
+  renderSession({ backend });
+
+  await pressControl(/Switch/);
+  await pressControl('18:00 Hill clinic');
+
+  expect(await screen.findByRole('button', { name: /^Hill clinic/ })).toBeOnTheScreen();
 });
 
 test('a past practice opens for correction', async () => {

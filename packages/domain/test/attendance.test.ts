@@ -15,7 +15,10 @@ describe('getTapTime', () => {
 
 describe('getCoverage', () => {
   test('a child has the better of two guardians’ memberships', () => {
-    const memberships = [{ plan: 'full', status: 'pastDue' }, { plan: 'youth', status: 'active' }];
+    const memberships = [
+      { plan: 'full', status: 'pastDue' },
+      { plan: 'youth', status: 'active' },
+    ];
     expect(getCoverage('youth', memberships)).toBe('active');
   });
 
@@ -25,7 +28,12 @@ describe('getCoverage', () => {
 });
 
 describe('findCurrentPractice', () => {
-  const early = { title: 'early', startsAt: '2027-03-09T17:00Z', durationMin: 60, cancelled: false };
+  const early = {
+    title: 'early',
+    startsAt: '2027-03-09T17:00Z',
+    durationMin: 60,
+    cancelled: false,
+  };
   const late = { title: 'late', startsAt: '2027-03-09T18:30Z', durationMin: 90, cancelled: false };
 
   test.each([
@@ -39,6 +47,8 @@ describe('findCurrentPractice', () => {
   });
 
   test('skips a cancelled practice', () => {
-    expect(findCurrentPractice([{ ...early, cancelled: true }, late], new Date(early.startsAt))).toBe(late);
+    expect(
+      findCurrentPractice([{ ...early, cancelled: true }, late], new Date(early.startsAt)),
+    ).toBe(late);
   });
 });

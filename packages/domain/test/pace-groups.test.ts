@@ -13,7 +13,17 @@ function createAthletes(...times: string[]) {
 const UNPACED_ATHLETE = { athleteId: 'newcomer', fiveKSec: null };
 
 test('a band takes everyone less than 90 s slower than its fastest runner', () => {
-  const athletes = createAthletes('25:10', '20:59', '43:47', '19:29', '26:00', '16:04', '20:58', '25:00', '19:31');
+  const athletes = createAthletes(
+    '25:10',
+    '20:59',
+    '43:47',
+    '19:29',
+    '26:00',
+    '16:04',
+    '20:58',
+    '25:00',
+    '19:31',
+  );
 
   expect(suggestGroups([UNPACED_ATHLETE, ...athletes])).toMatchObject([
     { name: 'Group 1', athleteIds: ['16:04'] },
@@ -37,7 +47,11 @@ test.each([
   { times: ['26:00', '25:00', '25:10'], medianSec: 1510 },
   { times: ['26:00', '25:00'], medianSec: 1530 },
 ])('the median of $times is $medianSec s', ({ times, medianSec }) => {
-  expect(getGroupPace([UNPACED_ATHLETE, ...createAthletes(...times)])).toEqual({ fastestSec: 1500, medianSec, slowestSec: 1560 });
+  expect(getGroupPace([UNPACED_ATHLETE, ...createAthletes(...times)])).toEqual({
+    fastestSec: 1500,
+    medianSec,
+    slowestSec: 1560,
+  });
 });
 
 test('a group without race times has no pace', () => {

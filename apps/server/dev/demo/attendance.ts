@@ -7,7 +7,10 @@ function listAthleteIds(athletes: { athleteId: string }[]): string[] {
 }
 
 /** Today's practices are half done. The demo accounts are left unmarked, so they can still cancel. */
-export async function seedAttendance({ db, now, today }: Context, people: DemoPeople): Promise<void> {
+export async function seedAttendance(
+  { db, now, today }: Context,
+  people: DemoPeople,
+): Promise<void> {
   const runners = people.runners.filter((_, index) => index % 3 !== 0);
   const children = people.children.filter(({ guardianId }) => guardianId !== people.parent.id);
   const arrivedIds = listAthleteIds([...runners, ...children]);
@@ -16,7 +19,10 @@ export async function seedAttendance({ db, now, today }: Context, people: DemoPe
     .updateTable('bookings')
     .where('practice_id', 'in', db.selectFrom('practices').select('id').where('date', '=', today));
 
-  await todaysBookings.set({ attended: true, marked_at: now }).where('athlete_id', '=', matchAny(arrivedIds)).execute();
+  await todaysBookings
+    .set({ attended: true, marked_at: now })
+    .where('athlete_id', '=', matchAny(arrivedIds))
+    .execute();
   await todaysBookings
     .set({ checked_out: true, check_out_marked_at: now })
     .where('athlete_id', '=', matchAny(checkedOutIds))

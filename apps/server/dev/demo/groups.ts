@@ -8,10 +8,18 @@ import type { DemoPeople } from './people';
 export async function seedGroups(context: Context, people: DemoPeople): Promise<void> {
   const { db, now, today } = context;
   const demoAthleteIds = [people.member, ...people.children].map(({ athleteId }) => athleteId);
-  const practices = await db.selectFrom('practices').select('id').where('date', '=', today).execute();
+  const practices = await db
+    .selectFrom('practices')
+    .select('id')
+    .where('date', '=', today)
+    .execute();
   for (const { id: practiceId } of practices) {
     const { entries } = await getRoster(context, { practiceId });
     if (!entries.some(({ athleteId }) => demoAthleteIds.includes(athleteId))) continue;
-    await replaceGroups(context, { practiceId, groups: suggestGroups(entries), at: now.toISOString() });
+    await replaceGroups(context, {
+      practiceId,
+      groups: suggestGroups(entries),
+      at: now.toISOString(),
+    });
   }
 }

@@ -10,8 +10,10 @@ async function arrangeSession(club: TestClub, fields = {}) {
   const session = await arrangeCoachedPractice(club, fields);
   return {
     ...session,
-    tick: ({ athleteId }, time = '17:00') => session.sendChange('checkIn', time, { athleteId, attended: true }),
-    untick: ({ athleteId }, time = '17:00') => session.sendChange('checkIn', time, { athleteId, attended: false }),
+    tick: ({ athleteId }, time = '17:00') =>
+      session.sendChange('checkIn', time, { athleteId, attended: true }),
+    untick: ({ athleteId }, time = '17:00') =>
+      session.sendChange('checkIn', time, { athleteId, attended: false }),
   };
 }
 
@@ -28,7 +30,10 @@ function runNoShowJob(club: TestClub) {
 }
 
 function publishConsentText(club: TestClub) {
-  return club.db.insertInto('consent_texts').values({ version: 2, body: 'New terms', created_at: club.clock.getNow() }).execute();
+  return club.db
+    .insertInto('consent_texts')
+    .values({ version: 2, body: 'New terms', created_at: club.clock.getNow() })
+    .execute();
 }
 
 describe('roster', () => {
@@ -52,9 +57,14 @@ describe('roster', () => {
 
   test('gives the emergency phone and the 5K equivalent', async ({ club }) => {
     const { addBookedUser, getRoster } = await arrangeSession(club);
-    await addBookedUser({ emergencyPhone: '212 555 0142', raceTime: { distance: 'half', timeSec: 6300 } });
+    await addBookedUser({
+      emergencyPhone: '212 555 0142',
+      raceTime: { distance: 'half', timeSec: 6300 },
+    });
 
-    expect((await getRoster()).entries).toMatchObject([{ emergencyPhone: '212 555 0142', fiveKSec: expect.closeTo(1370, 0) }]);
+    expect((await getRoster()).entries).toMatchObject([
+      { emergencyPhone: '212 555 0142', fiveKSec: expect.closeTo(1370, 0) },
+    ]);
   });
 
   test('keeps the first-time badge after the check-in', async ({ club }) => {
@@ -242,9 +252,9 @@ describe('walk-ins', () => {
 
     await tick(newcomer);
 
-    await expect(newcomer.call('book', { practiceId, athleteId: newcomer.athleteId })).rejects.toThrow(
-      'Your trial week ends on Mon 15 Mar 2027',
-    );
+    await expect(
+      newcomer.call('book', { practiceId, athleteId: newcomer.athleteId }),
+    ).rejects.toThrow('Your trial week ends on Mon 15 Mar 2027');
   });
 
   test('leave a trial unstarted once unticked', async ({ club }) => {
@@ -255,7 +265,23 @@ describe('walk-ins', () => {
     await tick(newcomer);
     await untick(newcomer);
 
-    await expect(newcomer.call('book', { practiceId, athleteId: newcomer.athleteId })).resolves.toEqual({});
+    await expect(
+      newcomer.call('book', { practiceId, athleteId: newcomer.athleteId }),
+    ).resolves.toEqual({});
+  });
+
+  test('pass their spot to the waitlist once unticked', async ({ club }) => {
+    const { practiceId, tick, untick, getRoster } = await arrangeSession(club, {
+      date: '2027-03-11',
+      capacity: 1,
+    });
+    const [walkIn, waiting] = [await club.addUser(), await club.addUser()];
+    await tick(walkIn);
+    await waiting.call('joinWaitlist', { practiceId, athleteId: waiting.athleteId });
+
+    await untick(walkIn);
+
+    expect((await getRoster()).entries).toMatchObject([{ name: waiting.name, status: 'booked' }]);
   });
 
   test('never cross programs', async ({ club }) => {
@@ -279,7 +305,10 @@ describe('walk-ins', () => {
     await tick(athletes.find(({ name }) => name === 'Sam Rivera'));
 
     await club.signedOut.call('requestCode', { email });
-    const { token } = await club.signedOut.call('verifyCode', { email, code: club.readCode(email) });
+    const { token } = await club.signedOut.call('verifyCode', {
+      email,
+      code: club.readCode(email),
+    });
 
     const { options } = await createTestClient(club.url, token).call('getPractice', { practiceId });
     expect(options).toMatchObject([{ status: 'attended' }]);
@@ -299,16 +328,24 @@ describe('walk-ins', () => {
 describe('a youth practice', () => {
   async function arrangeBookedChild(club: TestClub) {
     const session = await arrangeSession(club, { program: 'youth', title: 'Junior track' });
-    const guardians = [await club.addUser({ name: 'Robin Lund' }), await club.addUser({ name: 'Alex Lund' })];
+    const guardians = [
+      await club.addUser({ name: 'Robin Lund' }),
+      await club.addUser({ name: 'Alex Lund' }),
+    ];
     const athleteId = await club.addChild(guardians[0]);
-    await insertGuardianship(club.getContext(), { athleteId, guardianId: guardians[1].id, isPrimary: false });
+    await insertGuardianship(club.getContext(), {
+      athleteId,
+      guardianId: guardians[1].id,
+      isPrimary: false,
+    });
     await guardians[0].call('book', { practiceId: session.practiceId, athleteId });
     club.clock.set(getPracticeInstant('20:00'));
     return {
       ...session,
       guardians,
       child: { athleteId },
-      markCheckOut: (checkedOut: boolean, time: string) => session.sendChange('checkOut', time, { athleteId, checkedOut }),
+      markCheckOut: (checkedOut: boolean, time: string) =>
+        session.sendChange('checkOut', time, { athleteId, checkedOut }),
     };
   }
 
@@ -319,7 +356,9 @@ describe('a youth practice', () => {
   test('names each child’s guardians', async ({ club }) => {
     const { getRoster } = await arrangeBookedChild(club);
 
-    expect((await getRoster()).entries).toMatchObject([{ guardianNames: ['Alex Lund', 'Robin Lund'] }]);
+    expect((await getRoster()).entries).toMatchObject([
+      { guardianNames: ['Alex Lund', 'Robin Lund'] },
+    ]);
   });
 
   test('admits a child who was booked before the consent text changed', async ({ club }) => {
@@ -331,7 +370,9 @@ describe('a youth practice', () => {
     expect(await listStatuses()).toEqual(['attended']);
   });
 
-  test('tells both guardians when the sign-out was tapped, without the child’s name', async ({ club }) => {
+  test('tells both guardians when the sign-out was tapped, without the child’s name', async ({
+    club,
+  }) => {
     const { child, guardians, tick, markCheckOut } = await arrangeBookedChild(club);
     await tick(child);
 

@@ -25,7 +25,9 @@ async function arrangeGroups(club: TestClub) {
       const roster = await session.getRoster();
       return roster.groups.map(({ name, athleteIds }) => [
         name,
-        ...roster.entries.filter((entry) => athleteIds.includes(entry.athleteId)).map((entry) => entry.name),
+        ...roster.entries
+          .filter((entry) => athleteIds.includes(entry.athleteId))
+          .map((entry) => entry.name),
       ]);
     },
   };
@@ -84,7 +86,9 @@ test('a move to a group that was already removed is refused', async ({ club }) =
 test('a replacement discards earlier changes', async ({ club }) => {
   const { sendChange, listGroups } = await arrangeGroups(club);
 
-  await sendChange('replaceGroups', '16:20', { groups: [{ id: 'fast', name: 'Group 1', athleteIds: [] }] });
+  await sendChange('replaceGroups', '16:20', {
+    groups: [{ id: 'fast', name: 'Group 1', athleteIds: [] }],
+  });
 
   expect(await listGroups()).toEqual([['Group 1']]);
 });
@@ -110,15 +114,21 @@ test('a replacement that syncs late keeps the changes tapped after it', async ({
 test('a replacement with an athlete in two groups is refused', async ({ club }) => {
   const { groups, sendChange } = await arrangeGroups(club);
 
-  const replacement = sendChange('replaceGroups', '16:10', { groups: [...groups, { ...groups[0], id: 'copy' }] });
+  const replacement = sendChange('replaceGroups', '16:10', {
+    groups: [...groups, { ...groups[0], id: 'copy' }],
+  });
 
-  await expect(replacement).rejects.toMatchObject({ fields: { groups: 'An athlete can be in one group only' } });
+  await expect(replacement).rejects.toMatchObject({
+    fields: { groups: 'An athlete can be in one group only' },
+  });
 });
 
 test('a member sees their own group and no other', async ({ club }) => {
   const { practiceId, ben } = await arrangeGroups(club);
 
-  expect(await ben.call('listMyGroups', { practiceId })).toEqual({ groups: [{ athleteId: ben.athleteId, name: 'Fast' }] });
+  expect(await ben.call('listMyGroups', { practiceId })).toEqual({
+    groups: [{ athleteId: ben.athleteId, name: 'Fast' }],
+  });
 });
 
 test('a member who cancels leaves their group', async ({ club }) => {

@@ -8,7 +8,10 @@ export function getPracticeInstant(time: string) {
 }
 
 /** A practice from 18:00 to 19:30 and its coach, with the club's clock at 17:00 on that day. */
-export async function arrangeCoachedPractice(club: TestClub, fields: Partial<Input<'createPractice'>> = {}) {
+export async function arrangeCoachedPractice(
+  club: TestClub,
+  fields: Partial<Input<'createPractice'>> = {},
+) {
   club.clock.set(getPracticeInstant('17:00'));
   const practiceId = await club.addPractice(fields);
   const coach = await club.addUser({ role: 'coach', name: 'Marcus Adeyemi' });

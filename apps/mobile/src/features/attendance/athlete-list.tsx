@@ -39,11 +39,10 @@ function renderItem({ item: { section, row } }: { item: ListItem }): ReactElemen
 interface AthleteListProps extends PropsWithChildren {
   query: QueryState;
   sections: ListSection[];
-  footer?: ReactNode;
 }
 
 /** A screen of virtualized rows, below `children` and the roster's sync states. */
-export function AthleteList({ query, sections, footer, children }: AthleteListProps): ReactNode {
+export function AthleteList({ query, sections, children }: AthleteListProps): ReactNode {
   const isLoaded = query.data !== undefined;
   const status = <QueryStatus query={query} skeletonHeights={[96, 72, 48, 204]} />;
 
@@ -58,14 +57,14 @@ export function AthleteList({ query, sections, footer, children }: AthleteListPr
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(query)}
+        contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Column gap="md" style={[styles.column, styles.header]}>
-{!isLoaded && status}
+            {!isLoaded && status}
             <RefusedChanges />
             {children}
           </Column>
         }
-        ListFooterComponent={<View style={[styles.column, styles.footer]}>{footer}</View>}
       />
     </ScreenFrame>
   );
@@ -73,7 +72,7 @@ export function AthleteList({ query, sections, footer, children }: AthleteListPr
 
 const styles = StyleSheet.create({
   column: getColumnStyle(),
-  footer: { paddingVertical: space.md },
-  header: { paddingTop: space.sm, paddingBottom: space.md },
+  content: { paddingBottom: space.xl },
+  header: { paddingTop: space.xs, paddingBottom: space.md },
   title: { paddingTop: space.lg, paddingBottom: space.sm },
 });

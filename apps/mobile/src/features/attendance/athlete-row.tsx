@@ -92,9 +92,16 @@ export const RosterRow = memo(function RosterRow({
           {isCheckOut && guardianNames.length > 0 && (
             <Text variant="detail">Pick-up: {guardianNames.join(' or ')}</Text>
           )}
-          <Text variant="detail" color={isPending ? 'warning' : 'muted'}>
-            {isPending ? PENDING_LABEL : (emergencyPhone ?? 'No emergency phone')}
-          </Text>
+          <Row>
+            <Text variant="detail" color="muted" numberOfLines={isPending ? 1 : undefined}>
+              {emergencyPhone ?? 'No emergency phone'}
+            </Text>
+            {isPending && (
+              <Text variant="detail" color="warning" style={styles.pendingLabel}>
+                {PENDING_LABEL}
+              </Text>
+            )}
+          </Row>
         </Column>
       </Touchable>
       {emergencyPhone ? <CallButton name={name} phone={emergencyPhone} /> : null}
@@ -140,6 +147,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.card,
   },
   name: { marginRight: space.xs },
+  pendingLabel: { flexShrink: 0, maxWidth: '100%' },
   circle: {
     width: space.xxl,
     height: space.xxl,

@@ -1,9 +1,11 @@
+import type { ClubAthlete, Roster } from '@runclub/contract/features/attendance';
+import { sortByName } from '@runclub/domain/name-order';
 import { ATHLETE_KIND_BY_PROGRAM } from '@runclub/domain/practice';
 import { matchesSearch } from '@runclub/domain/text';
 import Search from 'lucide-react-native/icons/search';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -12,10 +14,28 @@ import { QueryStatus } from '../../ui/query-status';
 import { SearchInput } from '../../ui/text-input';
 import { AthleteList } from './athlete-list';
 import { RosterRow, WalkInRow } from './athlete-row';
-import { HeadCount } from './head-count';
+import { HeadCount, PracticeCaption } from './head-count';
 import { SessionTools } from './session-tools';
 import { useAthleteSearch } from './use-athlete-search';
 import { useQueueChange, useRoster } from './use-roster';
+
+/** An added walk-in stays in `notBooked`, so that no other row moves under the coach's finger. */
+function searchRoster(
+  { practice, entries }: Roster,
+  searchText: string,
+  clubMatches: ClubAthlete[],
+): { booked: ClubAthlete[]; notBooked: ClubAthlete[] } {
+  const matches = entries.filter(({ name }) => matchesSearch(name, searchText));
+  const rosterIds = new Set(entries.map(({ athleteId }) => athleteId));
+  const candidates = clubMatches.filter(
+    ({ athleteId, kind }) =>
+      kind === ATHLETE_KIND_BY_PROGRAM[practice.program] && !rosterIds.has(athleteId),
+  );
+  return {
+    booked: matches.filter(({ isWalkIn }) => !isWalkIn),
+    notBooked: sortByName([...candidates, ...matches.filter(({ isWalkIn }) => isWalkIn)]),
+  };
+}
 
 function RosterSearch({
   text,
@@ -42,13 +62,12 @@ function RosterSearch({
 
 interface CheckInListProps {
   practiceId: string;
-  /** Switches to another practice. */
+  /** Replaces the practice's caption. */
   picker?: ReactNode;
-  footer?: ReactNode;
 }
 
 /** One search finds both the booked athletes and, below them, possible walk-ins. */
-export function CheckInList({ practiceId, picker, footer }: CheckInListProps): ReactNode {
+export function CheckInList({ practiceId, picker }: CheckInListProps): ReactNode {
   const { query, roster, isPending } = useRoster(practiceId);
   const queueChange = useQueueChange(practiceId);
   const [searchText, setSearchText] = useState('');
@@ -69,51 +88,49 @@ export function CheckInList({ practiceId, picker, footer }: CheckInListProps): R
   }
 
   const { practice, entries } = roster;
-  const rosterIds = new Set(entries.map(({ athleteId }) => athleteId));
-  const rosterRows = entries
-    .filter(({ name }) => !isSearching || matchesSearch(name, searchText))
-    .map((entry) => (
+  const entriesById = new Map(entries.map((entry) => [entry.athleteId, entry]));
+
+  function renderRow(athlete: ClubAthlete): ReactElement {
+    const { athleteId } = athlete;
+    const entry = entriesById.get(athleteId);
+    return entry ? (
       <RosterRow
-        key={entry.athleteId}
+        key={athleteId}
         entry={entry}
         isChecked={entry.status === 'attended'}
-        isPending={isPending(entry.athleteId)}
+        isPending={isPending(athleteId)}
         onChange={markAttendance}
       />
-    ));
-  const walkInRows = search.athletes
-    .filter(
-      ({ athleteId, kind }) =>
-        kind === ATHLETE_KIND_BY_PROGRAM[practice.program] && !rosterIds.has(athleteId),
-    )
-    .map((athlete) => (
-      <WalkInRow
-        key={athlete.athleteId}
-        athlete={athlete}
-        onAdd={() => markAttendance(athlete.athleteId, true)}
-      />
-    ));
+    ) : (
+      <WalkInRow key={athleteId} athlete={athlete} onAdd={() => markAttendance(athleteId, true)} />
+    );
+  }
+
+  const { booked, notBooked } = isSearching
+    ? searchRoster(roster, searchText, search.athletes)
+    : { booked: entries, notBooked: [] };
   const isClubLoaded = search.query.data !== undefined;
 
   return (
     <AthleteList
       query={query}
-      sections={[{ rows: rosterRows }, { title: 'Not booked', rows: walkInRows }]}
-      footer={footer}
+      sections={[
+        { rows: booked.map(renderRow) },
+        { title: 'Not booked', rows: notBooked.map(renderRow) },
+      ]}
     >
-      {/* A search hides the picker and the tools, to leave room for results above the keyboard. */}
-      {!isSearching && picker}
+      {picker ?? <PracticeCaption practice={practice} />}
       {practice.cancelled && <Banner tone="danger" message="This practice was cancelled." />}
       <HeadCount
-        practice={practice}
         count={entries.filter(({ status }) => status === 'attended').length}
         total={entries.length}
         label="here"
       />
+      {/* A search hides the tools, to leave room for results above the keyboard. */}
       {!isSearching && <SessionTools practiceId={practiceId} />}
       <RosterSearch text={searchText} onChange={setSearchText} />
       {isSearching && !isClubLoaded && <QueryStatus query={search.query} />}
-      {isSearching && isClubLoaded && rosterRows.length + walkInRows.length === 0 && (
+      {isSearching && isClubLoaded && booked.length + notBooked.length === 0 && (
         <EmptyState
           icon={Search}
           message={`Nobody in the ${practice.program} program has that name.`}

@@ -10,7 +10,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { AthleteList } from './athlete-list';
 import { RosterRow } from './athlete-row';
-import { HeadCount } from './head-count';
+import { HeadCount, PracticeCaption } from './head-count';
 import { type LiveRoster, useQueueChange, useRoster } from './use-roster';
 
 const REGROUP_DELAY_MS = 1000;
@@ -95,12 +95,8 @@ function CheckOutList({ query, roster, isPending }: LiveRoster & { roster: Roste
         { title: texts.doneTitle, rows: doneRows },
       ]}
     >
-      <HeadCount
-        practice={practice}
-        count={checkedOutCount}
-        total={attendees.length}
-        label={texts.countLabel}
-      />
+      <PracticeCaption practice={practice} />
+      <HeadCount count={checkedOutCount} total={attendees.length} label={texts.countLabel} />
       {outRows.length === 0 ? (
         <Banner tone="success" icon={CircleCheck} message={texts.complete} />
       ) : (

@@ -6,21 +6,28 @@ import { Column } from '../../ui/layout';
 import { Meter } from '../../ui/meter';
 import { Text } from '../../ui/text';
 
+export function PracticeCaption({ practice }: { practice: PracticeSummary }): ReactNode {
+  const today = useToday();
+  return (
+    <Column>
+      <Text variant="row">{practice.title}</Text>
+      <Text variant="detail" color="muted">
+        {formatRelativeDay(practice.date, today)} at {practice.time}
+      </Text>
+    </Column>
+  );
+}
+
 interface HeadCountProps {
-  practice: PracticeSummary;
   count: number;
   total: number;
   /** Completes the heading, as in `14 of 18 here`. */
   label: string;
 }
 
-export function HeadCount({ practice, count, total, label }: HeadCountProps): ReactNode {
-  const today = useToday();
+export function HeadCount({ count, total, label }: HeadCountProps): ReactNode {
   return (
     <Column gap="xs">
-      <Text variant="label" color="muted">
-        {practice.title} · {formatRelativeDay(practice.date, today)} {practice.time}
-      </Text>
       <Text variant="hero" role="heading" aria-live="polite" tabular>
         {count}
         <Text variant="section" color="muted" tabular>{` of ${total} ${label}`}</Text>

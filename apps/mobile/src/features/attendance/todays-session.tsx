@@ -10,17 +10,16 @@ import { findCurrentPractice } from '@runclub/domain/attendance';
 import { formatRelativeDay } from '@runclub/domain/date-format';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useBackendQuery } from '../../backend/use-backend-query';
 import { useClubClock, useToday } from '../../backend/use-club-clock';
-import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
-import { Chips } from '../../ui/chips';
 import { EmptyState } from '../../ui/empty-state';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { CheckInList } from './check-in-list';
+import { PracticePicker } from './practice-picker';
 
 /** The chosen practice is part of the Coach tab's address, so that it survives a reload. */
 type CoachParams = { Coach: { practiceId?: string } | undefined };
@@ -57,7 +56,7 @@ function NoPracticeToday({
           />
         )}
         <ListRow
-          icon={History}
+          icon={RotateCcwClock}
           title="Past practices"
           subtitle="Correct who came"
           onPress={() => navigation.navigate('PastPractices')}
@@ -67,26 +66,8 @@ function NoPracticeToday({
   );
 }
 
-function PracticePicker({
-  practices,
-  selectedId,
-}: {
-  practices: PracticeSummary[];
-  selectedId: string;
-}): ReactNode {
-  const navigation = useNavigation<NavigationProp<CoachParams, 'Coach'>>();
-  return (
-    <Chips
-      label="Practice"
-      options={practices.map(({ id, time, title }) => ({ value: id, label: `${time} ${title}` }))}
-      value={selectedId}
-      onChange={(practiceId) => navigation.setParams({ practiceId })}
-    />
-  );
-}
-
 export function TodaysSession(): ReactNode {
-  const navigation = useNavigation();
+  const navigation = useNavigation<NavigationProp<CoachParams, 'Coach'>>();
   const { params } = useRoute<RouteProp<CoachParams>>();
   const today = useToday();
   const focusTime = useFocusTime();
@@ -106,18 +87,13 @@ export function TodaysSession(): ReactNode {
   }
   return (
     <CheckInList
+      key={selected.id}
       practiceId={selected.id}
       picker={
-        todaysPractices.length > 1 && (
-          <PracticePicker practices={todaysPractices} selectedId={selected.id} />
-        )
-      }
-      footer={
-        <Button
-          label="Past practices"
-          icon={History}
-          variant="plain"
-          onPress={() => navigation.navigate('PastPractices')}
+        <PracticePicker
+          practices={todaysPractices}
+          selected={selected}
+          onChange={(practiceId) => navigation.setParams({ practiceId })}
         />
       }
     />

@@ -19,6 +19,32 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { describeGroup, type RosterGroup } from './group-list';
 
+function Figure({
+  label,
+  value,
+  note,
+}: {
+  label: string;
+  value: string;
+  note?: string;
+}): ReactNode {
+  return (
+    <Column accessible style={styles.figure}>
+      <Text variant="label" color="muted">
+        {label}
+      </Text>
+      <Text variant="hero" tabular>
+        {value}
+      </Text>
+      {note ? (
+        <Text variant="detail" color="muted">
+          {note}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
 interface TargetTimeProps {
   label: string;
   pace: GroupPace;
@@ -31,19 +57,7 @@ function TargetTime({ label, pace, zone, distanceM }: TargetTimeProps): ReactNod
   const target = formatTimeRange(getTargetTime(pace.medianSec, zone, distanceM));
   const spread = formatTimeRange(getTargetSpread(pace, zone, distanceM));
   return (
-    <Column accessible style={styles.target}>
-      <Text variant="label" color="muted">
-        {label}
-      </Text>
-      <Text variant="hero" tabular>
-        {target}
-      </Text>
-      {spread !== target && (
-        <Text variant="detail" color="muted">
-          Range {spread}
-        </Text>
-      )}
-    </Column>
+    <Figure label={label} value={target} note={spread === target ? undefined : `Range ${spread}`} />
   );
 }
 
@@ -60,34 +74,33 @@ function BlockTargets({
       type !== 'rest' &&
       pace &&
       formatTimeRange(getTargetTime(pace.medianSec, zone, LAP_DISTANCE_M));
-    return <Text color="muted">{formatStep(step) + (lapTime ? ` · ${lapTime} a lap` : '')}</Text>;
+    return (
+      <Text variant="label" color="muted">
+        {formatStep(step) + (lapTime ? ` · ${lapTime} a lap` : '')}
+      </Text>
+    );
   }
+
+  const lapLabel =
+    distanceM === LAP_DISTANCE_M ? 'Per rep (one lap)' : `Per ${LAP_DISTANCE_M} m lap`;
   return (
     <Column gap="sm">
       <Text variant="section" color="accent">
         {formatStep(step)} · {ZONE_LABELS[zone]}
       </Text>
-      {pace ? (
-        <Row align="flex-start" gap="lg" wrap>
-          {distanceM !== null && (
-            <TargetTime
-              label={reps > 1 ? 'Per rep' : 'In all'}
-              pace={pace}
-              zone={zone}
-              distanceM={distanceM}
-            />
-          )}
+      {!pace && <Text variant="section">{ZONE_EFFORTS[zone]}</Text>}
+      <Row align="flex-start" wrap>
+        {pace && distanceM !== null && distanceM !== LAP_DISTANCE_M && (
           <TargetTime
-            label={`Per ${LAP_DISTANCE_M} m lap`}
+            label={reps > 1 ? 'Per rep' : 'In all'}
             pace={pace}
             zone={zone}
-            distanceM={LAP_DISTANCE_M}
+            distanceM={distanceM}
           />
-        </Row>
-      ) : (
-        <Text variant="title">{ZONE_EFFORTS[zone]}</Text>
-      )}
-      {rest && <Text variant="section">{formatStepLength(rest)} rest</Text>}
+        )}
+        {pace && <TargetTime label={lapLabel} pace={pace} zone={zone} distanceM={LAP_DISTANCE_M} />}
+        {rest && <Figure label="Rest" value={formatStepLength(rest)} />}
+      </Row>
     </Column>
   );
 }
@@ -121,4 +134,4 @@ export function GroupTargets({
   );
 }
 
-const styles = StyleSheet.create({ target: { minWidth: '45%', maxWidth: '100%' } });
+const styles = StyleSheet.create({ figure: { minWidth: '45%', maxWidth: '100%' } });

@@ -10,8 +10,10 @@ import { sql } from 'kysely';
 import { type CallerContext, runInTransaction } from '../../context';
 import type { Database } from '../../db/database';
 import { NotFound, Refusal } from '../../http/refusal';
-import { lockCoveringMemberships, selectCoveringMemberships } from '../bookings/candidates';
-import { type BookingKey, lockPractice } from '../bookings/store';
+import { selectCoveringMemberships } from '../bookings/candidates';
+import { lockPractices, lockPracticesAndMemberships } from '../bookings/locks';
+import type { BookingKey } from '../bookings/store';
+import { fillOpenSpots } from '../waitlist/fill-open-spots';
 import { selectHasCurrentConsent, selectHasOwner, selectIsOverdue } from './store';
 
 interface CheckInState {
@@ -55,10 +57,10 @@ async function loadCheckInState(
 /** Throws unless the athlete may walk in. Returns the id of the trial that this counts against. */
 async function admitWalkIn(
   db: Database,
-  athleteId: string,
+  { practiceId, athleteId }: BookingKey,
   program: Program,
 ): Promise<string | null> {
-  await lockCoveringMemberships(db, [athleteId]);
+  await lockPracticesAndMemberships(db, { practiceIds: [practiceId], athleteIds: [athleteId] });
   const candidate = await db
     .selectFrom('athletes')
     .select([
@@ -82,7 +84,7 @@ async function checkInUnderLock(transaction: CallerContext, mark: Input<'checkIn
   const { practiceId, athleteId, attended } = mark;
   const tappedAt = clampTapTime(mark.at, now);
 
-  await lockPractice(db, practiceId);
+  await lockPractices(db, [practiceId]);
   const state = await loadCheckInState(transaction, mark);
   if (state.markedAt && state.markedAt > tappedAt) return;
 
@@ -92,7 +94,7 @@ async function checkInUnderLock(transaction: CallerContext, mark: Input<'checkIn
     if (refusal) throw new Refusal(refusal);
   }
   const isWalkIn = attended && !state.isAdmitted;
-  const trialId = isWalkIn ? await admitWalkIn(db, athleteId, state.program) : state.trialId;
+  const trialId = isWalkIn ? await admitWalkIn(db, mark, state.program) : state.trialId;
 
   // An untick is stored even without a booking, so that an earlier tick that syncs late loses.
   const columns = {
@@ -113,6 +115,7 @@ async function checkInUnderLock(transaction: CallerContext, mark: Input<'checkIn
     })
     .onConflict((conflict) => conflict.columns(['practice_id', 'athlete_id']).doUpdateSet(columns))
     .execute();
+  if (!attended) await fillOpenSpots(transaction, [practiceId]);
 }
 
 /** Keeps the mark with the latest tap time, so marks may repeat and arrive in any order. */

@@ -3,37 +3,27 @@ import { clampTapTime } from '@runclub/domain/attendance';
 import { formatDay } from '@runclub/domain/date-format';
 import { convertToClubTime } from '../../club-time';
 import { type Context, runInTransaction } from '../../context';
-import { collectStrings } from '../../db/expressions';
 import { NotFound } from '../../http/refusal';
-import { lockPractice } from '../bookings/store';
-import { queueNotice } from '../notices/queue-notice';
+import { lockPractices } from '../bookings/locks';
+import { queuePracticeNotice } from '../notices/practice-notices';
 
 /** An undone sign-out is announced too, since the guardians may have acted on the first notice. */
-async function notifyGuardians(
+function notifyGuardians(
   transaction: Context,
   mark: Input<'checkOut'>,
+  practiceTitle: string,
   tappedAt: Date,
 ): Promise<void> {
-  const { db, settings } = transaction;
-  const guardians = db
-    .selectFrom('guardianships')
-    .select('guardian_id')
-    .where('athlete_id', '=', mark.athleteId);
-  const { title, guardianIds } = await db
-    .selectFrom('practices')
-    .select(['title', collectStrings(guardians).as('guardianIds')])
-    .where('id', '=', mark.practiceId)
-    .executeTakeFirstOrThrow();
-  if (guardianIds.length === 0) return;
-
-  const { date, time } = convertToClubTime(tappedAt, settings.timeZone);
-  await queueNotice(transaction, {
-    kind: 'pickup',
-    userIds: guardianIds,
-    title: mark.checkedOut ? 'Your child was signed out' : 'Your child’s sign-out was undone',
-    body: `${title}, ${formatDay(date)} at ${time}`,
-    path: `/practices/${mark.practiceId}`,
-  });
+  const { date, time } = convertToClubTime(tappedAt, transaction.settings.timeZone);
+  return queuePracticeNotice(
+    transaction,
+    { practiceId: mark.practiceId, athleteIds: [mark.athleteId] },
+    {
+      kind: 'pickup',
+      title: mark.checkedOut ? 'Your child was signed out' : 'Your child’s sign-out was undone',
+      body: `${practiceTitle}, ${formatDay(date)} at ${time}`,
+    },
+  );
 }
 
 /** Keeps the mark with the latest tap time, so marks may repeat and arrive in any order. */
@@ -43,10 +33,11 @@ export async function checkOut(context: Context, mark: Input<'checkOut'>): Promi
 
   await runInTransaction(context, async (transaction) => {
     const { db } = transaction;
-    await lockPractice(db, mark.practiceId);
+    await lockPractices(db, [mark.practiceId]);
     const booking = await db
       .selectFrom('bookings')
-      .select(['attended', 'checked_out', 'check_out_marked_at'])
+      .innerJoin('practices', 'practices.id', 'bookings.practice_id')
+      .select(['title', 'program', 'attended', 'checked_out', 'check_out_marked_at'])
       .where((eb) => eb.and(key))
       .executeTakeFirst();
     if (!booking) throw new NotFound('booking');
@@ -57,8 +48,12 @@ export async function checkOut(context: Context, mark: Input<'checkOut'>): Promi
       .set({ checked_out: mark.checkedOut, check_out_marked_at: tappedAt })
       .where((eb) => eb.and(key))
       .execute();
-    if (booking.attended && booking.checked_out !== mark.checkedOut) {
-      await notifyGuardians(transaction, mark, tappedAt);
+    if (
+      booking.program === 'youth' &&
+      booking.attended &&
+      booking.checked_out !== mark.checkedOut
+    ) {
+      await notifyGuardians(transaction, mark, booking.title, tappedAt);
     }
   });
 }

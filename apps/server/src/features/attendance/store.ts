@@ -4,7 +4,8 @@ import type { BookingMembership } from '@runclub/domain/booking';
 import { getFiveKEquivalent, type RaceTime } from '@runclub/domain/paces';
 import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database, Tables } from '../../db/database';
-import { selectConsentVersion, selectRaceTime } from '../athletes/store';
+import { selectRaceTime } from '../athletes/store';
+import { hasCurrentConsent } from '../bookings/candidates';
 
 interface ClubAthleteRow extends Omit<ClubAthlete, 'coverage' | 'fiveKSec'> {
   raceTime: RaceTime | null;
@@ -23,10 +24,7 @@ export function selectIsOverdue(now: Date): RawBuilder<boolean> {
 
 /** Whether the `athletes` row in scope is an adult, or has any guardian's current consent. */
 export function selectHasCurrentConsent(): RawBuilder<boolean> {
-  return sql`athletes.kind = 'self' or (athletes.active and exists (
-    select from consents
-    where athlete_id = athletes.id and withdrawn_at is null
-      and text_version = ${selectConsentVersion()}))`;
+  return hasCurrentConsent(sql`any(${GUARDIAN_IDS})`);
 }
 
 /** False for an `athletes` row that only keeps the attendance of a deleted account. */
