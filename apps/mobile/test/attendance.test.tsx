@@ -1,5 +1,5 @@
 import { createOfflineError } from '@runclub/contract/errors';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 import { Linking } from 'react-native';
 import { createMemoryBackend } from './memory-backend';
@@ -136,7 +136,7 @@ test('the picker switches between today’s practices', async () => {
   renderSession({ backend });
 
   await pressControl(/Switch/);
-  await pressControl('18:00 Hill clinic');
+  await fireEventAsync.press(await screen.findByRole('button', { name: '18:00 Hill clinic' }));
 
   expect(await screen.findByRole('button', { name: /^Hill clinic/ })).toBeOnTheScreen();
 });

@@ -5,12 +5,13 @@ import { matchesSearch } from '@runclub/domain/text';
 import Search from 'lucide-react-native/icons/search';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Column, Row } from '../../ui/layout';
 import { QueryStatus } from '../../ui/query-status';
+import { Screen } from '../../ui/screen';
 import { SearchInput } from '../../ui/text-input';
 import { AthleteList } from './athlete-list';
 import { RosterRow, WalkInRow } from './athlete-row';
@@ -79,18 +80,12 @@ export function CheckInList({ practiceId, picker }: CheckInListProps): ReactNode
     [queueChange],
   );
 
-  if (!roster) {
-    return (
-      <AthleteList query={query} sections={[]}>
-        {picker}
-      </AthleteList>
-    );
-  }
+  if (!roster) return <Screen query={query} header={picker} skeletonHeights={[56, 66, 50, 204]} />;
 
   const { practice, entries } = roster;
   const entriesById = new Map(entries.map((entry) => [entry.athleteId, entry]));
 
-  function renderRow(athlete: ClubAthlete): ReactElement {
+  function renderRow(athlete: ClubAthlete): ReactNode {
     const { athleteId } = athlete;
     const entry = entriesById.get(athleteId);
     return entry ? (
@@ -114,10 +109,8 @@ export function CheckInList({ practiceId, picker }: CheckInListProps): ReactNode
   return (
     <AthleteList
       query={query}
-      sections={[
-        { rows: booked.map(renderRow) },
-        { title: 'Not booked', rows: notBooked.map(renderRow) },
-      ]}
+      renderRow={renderRow}
+      sections={[{ athletes: booked }, { title: 'Not booked', athletes: notBooked }]}
     >
       {picker ?? <PracticeCaption practice={practice} />}
       {practice.cancelled && <Banner tone="danger" message="This practice was cancelled." />}

@@ -3,7 +3,7 @@ import type { Roster, RosterEntry } from '@runclub/contract/features/attendance'
 import type { Program } from '@runclub/domain/practice';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { Banner } from '../../ui/banner';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
@@ -53,7 +53,7 @@ function CheckOutList({ query, roster, isPending }: LiveRoster & { roster: Roste
     [queueChange],
   );
 
-  function renderRow(entry: RosterEntry): ReactElement {
+  function renderRow(entry: RosterEntry): ReactNode {
     return (
       <RosterRow
         key={entry.athleteId}
@@ -69,8 +69,8 @@ function CheckOutList({ query, roster, isPending }: LiveRoster & { roster: Roste
   const texts = TEXTS[practice.program];
   const attendees = entries.filter(({ status }) => status === 'attended');
   const checkedOutCount = attendees.filter(({ isCheckedOut }) => isCheckedOut).length;
-  const outRows = attendees.filter(({ athleteId }) => !settledIds.has(athleteId)).map(renderRow);
-  const doneRows = attendees.filter(({ athleteId }) => settledIds.has(athleteId)).map(renderRow);
+  const stillOut = attendees.filter(({ athleteId }) => !settledIds.has(athleteId));
+  const checkedOut = attendees.filter(({ athleteId }) => settledIds.has(athleteId));
 
   if (attendees.length === 0) {
     return (
@@ -90,14 +90,15 @@ function CheckOutList({ query, roster, isPending }: LiveRoster & { roster: Roste
   return (
     <AthleteList
       query={query}
+      renderRow={renderRow}
       sections={[
-        { title: `${attendees.length - checkedOutCount} still out`, rows: outRows },
-        { title: texts.doneTitle, rows: doneRows },
+        { title: `${attendees.length - checkedOutCount} still out`, athletes: stillOut },
+        { title: texts.doneTitle, athletes: checkedOut },
       ]}
     >
       <PracticeCaption practice={practice} />
       <HeadCount count={checkedOutCount} total={attendees.length} label={texts.countLabel} />
-      {outRows.length === 0 ? (
+      {stillOut.length === 0 ? (
         <Banner tone="success" icon={CircleCheck} message={texts.complete} />
       ) : (
         <Text variant="detail" color="muted">
