@@ -1,7 +1,6 @@
 import type { Input, Output } from '@runclub/contract';
 import { PAST_PRACTICES_DAY_COUNT } from '@runclub/domain/attendance';
 import { addDays } from '@runclub/domain/calendar';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { selectPracticeSummaries } from '../practices/store';
 
@@ -10,11 +9,7 @@ export async function listPastPractices(
   { before }: Input<'listPastPractices'>,
 ): Promise<Output<'listPastPractices'>> {
   const practices = await selectPracticeSummaries(db)
-    .select(
-      sql<number>`(
-        select count(*) from bookings where practice_id = practices.id and status = 'attended'
-      )`.as('attendedCount'),
-    )
+    .select('attended_count as attendedCount')
     .where('date', '>=', addDays(before, -PAST_PRACTICES_DAY_COUNT))
     .where('date', '<', before)
     .execute();
