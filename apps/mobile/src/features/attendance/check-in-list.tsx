@@ -20,6 +20,9 @@ import { SessionTools } from './session-tools';
 import { useAthleteSearch } from './use-athlete-search';
 import { useQueueChange, useRoster } from './use-roster';
 
+/** One letter matches most of a large club, and the coach types on instead of scrolling. */
+const MAX_WALK_IN_RESULTS = 50;
+
 /** An added walk-in stays in `notBooked`, so that no other row moves under the coach's finger. */
 function searchRoster(
   { practice, entries }: Roster,
@@ -28,10 +31,12 @@ function searchRoster(
 ): { booked: ClubAthlete[]; notBooked: ClubAthlete[] } {
   const matches = entries.filter(({ name }) => matchesSearch(name, searchText));
   const rosterIds = new Set(entries.map(({ athleteId }) => athleteId));
-  const candidates = clubMatches.filter(
-    ({ athleteId, kind }) =>
-      kind === ATHLETE_KIND_BY_PROGRAM[practice.program] && !rosterIds.has(athleteId),
-  );
+  const candidates = clubMatches
+    .filter(
+      ({ athleteId, kind }) =>
+        kind === ATHLETE_KIND_BY_PROGRAM[practice.program] && !rosterIds.has(athleteId),
+    )
+    .slice(0, MAX_WALK_IN_RESULTS);
   return {
     booked: matches.filter(({ isWalkIn }) => !isWalkIn),
     notBooked: sortByName([...candidates, ...matches.filter(({ isWalkIn }) => isWalkIn)]),

@@ -58,8 +58,11 @@ function createOutbox(
     },
     onRefusal: (message) => showError(`A roster change wasn’t saved. ${message}`),
     onDrained() {
-      // Drains after every tap while online, so other queries refetch only when next shown.
-      void queryClient.invalidateQueries({ refetchType: 'none' });
+      // Online, this follows every tap. So only the roster refetches now, and reports when next shown.
+      void queryClient.invalidateQueries({
+        predicate: ({ queryKey }) => queryKey[0] !== 'listClubAthletes',
+        refetchType: 'none',
+      });
       void queryClient.invalidateQueries({ queryKey: ['roster'] });
     },
   });

@@ -1,7 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ClubAthlete } from '@runclub/contract/features/attendance';
 import { matchesSearch } from '@runclub/domain/text';
+import { useQuery } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
-import { useBackendQuery } from '../../backend/use-backend-query';
+import { getQueryOptions } from '../../backend/query-options';
+import { useApi } from '../../backend/session';
 import type { QueryState } from '../../ui/query-status';
 
 interface AthleteSearch {
@@ -12,7 +16,13 @@ interface AthleteSearch {
 
 /** Searches the whole club by name. It runs on the device, so it works offline. For coaches only. */
 export function useAthleteSearch(searchText: string, { enabled = true } = {}): AthleteSearch {
-  const query = useBackendQuery('listClubAthletes', {}, { enabled });
+  const query = useQuery({
+    ...getQueryOptions(useApi(), 'listClubAthletes', {}),
+    enabled,
+    subscribed: useIsFocused(),
+    // A coach searches many times a minute, and a large club is a large download.
+    staleTime: millisecondsInMinute,
+  });
   const clubAthletes = enabled ? query.data?.athletes : undefined;
   const athletes = useMemo(
     () => clubAthletes?.filter(({ name }) => matchesSearch(name, searchText)) ?? [],
