@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type Plan, PLAN_LABELS } from '@runclub/domain/membership';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { EmailField } from '../../forms/email-field';
 import { CheckboxField, ChoiceField, TextField } from '../../forms/fields';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { Button } from '../../ui/button';
@@ -36,15 +37,11 @@ export function AddMemberScreen(): ReactNode {
         autoCapitalize="words"
         autoComplete="off"
       />
-      <TextField
+      <EmailField
         control={control}
         name="email"
         label="Email"
         hint="They claim their account with this address."
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
       />
       <ChoiceField
         control={control}

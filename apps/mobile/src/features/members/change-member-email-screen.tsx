@@ -3,20 +3,13 @@ import type { MemberDetail } from '@runclub/contract/features/members';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useBackendQuery } from '../../backend/use-backend-query';
-import { TextField } from '../../forms/fields';
+import { EmailField } from '../../forms/email-field';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
-
-const EMAIL_INPUT_PROPS = {
-  inputMode: 'email',
-  autoCapitalize: 'none',
-  autoComplete: 'off',
-  autoCorrect: false,
-} as const;
 
 function ChangeMemberEmailForm({ member }: { member: MemberDetail }): ReactNode {
   const navigation = useNavigation();
@@ -38,13 +31,12 @@ function ChangeMemberEmailForm({ member }: { member: MemberDetail }): ReactNode 
       <ListCard>
         <ListRow title={member.name} subtitle={member.email} />
       </ListCard>
-      <TextField control={control} name="email" label="New email" {...EMAIL_INPUT_PROPS} />
-      <TextField
+      <EmailField control={control} name="email" label="New email" />
+      <EmailField
         control={control}
         name="repeatedEmail"
         label="Type it again"
         onSubmitEditing={submit}
-        {...EMAIL_INPUT_PROPS}
       />
       {member.isClaimed && (
         <Banner
