@@ -104,6 +104,7 @@ describe('CSV layouts', () => {
   const layouts = {
     'a sep= line': 'sep=;\r\nemail;name;plan\r\nana@example.com;Ana Ruiz;full\r\nben@example.com;Ben Okoro;youth',
     'tabs': 'email\tname\tplan\nana@example.com\tAna Ruiz\tfull\nben@example.com\tBen Okoro\tyouth',
+    'quotes after a space': 'ana@example.com, "Ana Ruiz", "full"\nben@example.com, "Ben Okoro", "youth"',
     'pipes': 'ana@example.com|Ana|Ruiz|full\nben@example.com|Ben|Okoro|youth',
     'mixed line ends': 'email,name,plan\r\nana@example.com,Ana Ruiz,full\rben@example.com,Ben Okoro,youth\n',
     'a title with commas above semicolons': 'Members, adults, juniors\nemail;name;plan\nana@example.com;Ana Ruiz;full\nben@example.com;Ben Okoro;youth',

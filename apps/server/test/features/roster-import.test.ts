@@ -160,6 +160,12 @@ describe('importing again', () => {
     expect(JSON.stringify(await claimAccount(club, ANA.email))).not.toContain('Ana Ruiz');
   });
 
+  test('an address that has no membership gets one', async ({ admin, club }) => {
+    await club.addUnclaimedMember({ ...ANA, plan: null });
+    await admin.call('importRoster', { rows: [ANA] });
+    expect(await findMember(admin, ANA.email)).toMatchObject({ membership: { status: 'active' } });
+  });
+
   test('the club’s own export changes nobody', async ({ admin, club }) => {
     await club.addUnclaimedMember({ name: 'Zoë "Zo" O’Neil, Jr.', renewsOn: '2027-04-02' });
     const { content } = await admin.call('exportMembers');

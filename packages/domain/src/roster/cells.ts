@@ -17,12 +17,13 @@ const ACTIVE_STATUS = /^(active|current|paid|trial)$/i;
 const NO_ANSWER = /^(no?|false|0)$/i;
 const YES_ANSWER = /^(y(es)?|true|1)$/i;
 
-/** The cell as one trimmed line. A placeholder such as `N/A` becomes empty. */
+/** The cell as one trimmed line, without enclosing quotes. A placeholder such as `N/A` becomes empty. */
 export function cleanCell(cell = ''): string {
   const text = cell
     .slice(0, MAX_CELL_LENGTH)
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[\s\p{Control}]+/gu, ' ')
+    .replace(/^ ?"([^"]*)" ?$/, '$1')
     .normalize('NFC')
     .trim();
   return EMPTY_VALUE.test(text) ? '' : text;

@@ -49,27 +49,30 @@ function listTermChanges(current: MembershipTerms | null, next: MembershipTerms)
   return changes;
 }
 
+/** Why an import must leave the member as they are, if it must. */
+function findProtectionReason({ isClaimed, membership }: ExistingMember): string | null {
+  if (isClaimed) return 'Has claimed an account, so the file’s details are not applied';
+  const isCurrent = !membership || membership.status === 'active' || membership.status === 'trial';
+  return isCurrent ? null : 'The membership is not active, and an import reactivates nobody';
+}
+
 export function decideRowChange(row: RosterRow, existing: ExistingMember | undefined): RowChange {
   const terms = getTerms(row, existing?.membership);
   if (!existing) return { outcome: 'new', terms, termChanges: [], notes: [] };
 
-  const { name, isClaimed, membership } = existing;
-  const termChanges = listTermChanges(membership, terms);
-  const isRenamed = row.name !== name;
-  if (isClaimed) {
-    const isDifferent = isRenamed || termChanges.length > 0;
-    const notes = isDifferent
-      ? ['Has claimed an account, so the file’s details are not applied']
-      : [];
-    return { outcome: 'unchanged', terms: null, termChanges: [], notes };
+  const protectionReason = findProtectionReason(existing);
+  if (protectionReason) {
+    return { outcome: 'unchanged', terms: null, termChanges: [], notes: [protectionReason] };
   }
 
-  const notes = isRenamed ? [`Name changed from ${name}`] : [];
-  const isCurrent = !membership || membership.status === 'active' || membership.status === 'trial';
-  if (isCurrent && termChanges.length > 0) return { outcome: 'changed', terms, termChanges, notes };
-
-  if (!isCurrent) notes.push('The membership is not active, and an import reactivates nobody');
-  return { outcome: isRenamed ? 'changed' : 'unchanged', terms: null, termChanges: [], notes };
+  const termChanges = listTermChanges(existing.membership, terms);
+  const isRenamed = row.name !== existing.name;
+  return {
+    outcome: isRenamed || termChanges.length > 0 ? 'changed' : 'unchanged',
+    terms: termChanges.length > 0 ? terms : null,
+    termChanges,
+    notes: isRenamed ? [`Name changed from ${existing.name}`] : [],
+  };
 }
 
 /** Whether storing the change makes a payment due at once. */

@@ -12,6 +12,7 @@ const TITLE_PATTERNS: Record<RosterField, RegExp[]> = {
   name: [
     /^(your|members?|athlete|runner|participant)?(full|firstandlast)?name$/,
     /^(member|athlete|runner|displayname|contactname|nom|nombre)$|your(full)?name$/,
+    /^(child|parent|guardian|parentguardian)s?(full)?name$/,
   ],
   firstName: [/^(your|members?)?((first|given)(name)?|forenames?|vorname|prenom)$/],
   lastName: [/^(your|members?)?(last(name)?|familyname|surname|nachname|apellidos?)$/],

@@ -61,7 +61,7 @@ function parseRecords(text: string, delimiter: string | undefined): Promise<Shee
         // A stray quote within one line is harmless, but an open one swallows the rows after it.
         if (errors.length > 0 && lineCount > 1) {
           throw new UnreadableFile(
-            `Line ${line} has a quotation mark (") that is not closed. Remove it and try again.`,
+            `Line ${line} has a stray quotation mark ("). Remove it and try again.`,
           );
         }
         if (content.trim() !== '') records.push({ line, cells });

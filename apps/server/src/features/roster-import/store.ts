@@ -63,6 +63,7 @@ export async function saveMemberNames(db: Database, rows: RosterRow[]): Promise<
       delete from athletes using renamed
       where member_id = renamed.id and not is_athlete
         and not exists (select from bookings where athlete_id = athletes.id)
+        and not exists (select from results where athlete_id = athletes.id)
     )
     insert into athletes (kind, member_id, name)
     select 'self', id, name from renamed where is_athlete
