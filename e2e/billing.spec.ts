@@ -46,8 +46,7 @@ test('a failed renewal blocks booking until it is paid', async ({ page, club }) 
   await openAs(page, payer, practicePath);
   await expect(page.getByRole('button', { name: 'Book', exact: true })).toBeDisabled();
 
-  await page.goto('/');
-  await clickButton(page, 'Pay');
+  await page.goto('/membership');
   await clickButton(page, 'Pay $30.00');
   await completePaymentPages(page, 'Succeed');
   await page.goto(practicePath);

@@ -35,7 +35,7 @@ export interface Price extends Money {
 }
 
 /** `a month`, `every 3 months` or `a year` */
-export function formatFrequency(periodMonths: number): string {
+function formatFrequency(periodMonths: number): string {
   if (periodMonths === 1) return 'a month';
   return periodMonths === 12 ? 'a year' : `every ${periodMonths} months`;
 }

@@ -9,7 +9,7 @@ import {
   PRICES,
   runRenewals,
 } from '../support/billing';
-import { bookPractice } from '../support/booking-actions';
+import { bookPractice, listNotices } from '../support/booking-actions';
 
 const CASH = { kind: 'cash', plan: 'full', currency: 'USD', amount: '80', periodMonths: 3 };
 const ACTIVE = { plan: 'full', status: 'active', renewsOn: '2027-03-05' };
@@ -27,7 +27,7 @@ describe('prices', () => {
   test('must fit the currency', async ({ admin }) => {
     const input = { ...PRICES, currency: 'JPY', full: { amount: '30.50', periodMonths: 1 } };
     await expect(admin.call('setPrices', input)).rejects.toMatchObject({
-      fields: { 'full.amount': 'Enter an amount, like 30' },
+      fields: { 'full.amount': 'Enter a plain amount, like 30 or 1200' },
     });
   });
 
@@ -53,6 +53,20 @@ describe('prices', () => {
     await club.runQueuedJobs();
     expect((await getMembership(user)).status).toBe('pastDue');
   });
+
+  test.for([
+    ['30', 1],
+    ['35', 2],
+  ])(
+    'saved as %s after a reminder of 30 make %i reminders',
+    async ([amount, count], { club, admin }) => {
+      const payer = await addPayer(club, ACTIVE);
+      await runRenewals(club);
+      await admin.call('setPrices', { ...PRICES, full: { amount, periodMonths: 1 } });
+      await runRenewals(club);
+      expect(await listNotices(payer)).toHaveLength(count);
+    },
+  );
 
   test('do not change what an open checkout buys', async ({ club, admin }) => {
     const payer = await addPayer(club);

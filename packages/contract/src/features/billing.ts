@@ -79,10 +79,14 @@ export interface PriceImpact {
 }
 
 /** An amount as typed, in the `currency` at the root of the same input. It may be empty. */
-const amountText = text(20).test('amount', 'Enter an amount, like 30', (value, { from }) => {
-  const { currency } = from?.[from.length - 1]?.value as { currency: Currency };
-  return !value || parseAmount(value, currency) !== null;
-});
+const amountText = text(20).test(
+  'amount',
+  'Enter a plain amount, like 30 or 1200',
+  (value, { from }) => {
+    const { currency } = from?.[from.length - 1]?.value as { currency: Currency };
+    return !value || parseAmount(value, currency) !== null;
+  },
+);
 
 const periodMonths = integer(1, 12);
 

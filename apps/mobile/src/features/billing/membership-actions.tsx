@@ -16,13 +16,14 @@ const CHANGE_DETAILS = {
   pause: {
     icon: CirclePause,
     label: 'Pause membership',
-    effect: 'Upcoming bookings are freed and payments stop. You keep the Wall.',
+    effect: 'Payments stop and later bookings are freed. You keep the Wall.',
     pendingMessage: 'Pause pending. You can book as usual until it starts.',
   },
   cancel: {
     icon: CircleX,
     label: 'Cancel membership',
-    effect: 'Upcoming bookings are freed, and you lose the Wall, chat, workouts and library.',
+    effect:
+      'Payments stop and later bookings are freed. You lose the Wall, chat, workouts and library.',
     pendingMessage: 'Cancellation pending. You can book as usual until it applies.',
   },
 } satisfies Record<MembershipChange, object>;

@@ -1,9 +1,10 @@
 import type { MembershipDetail } from '@runclub/contract/features/billing';
 import type { CalendarDate } from '@runclub/domain/calendar';
-import { formatDate } from '@runclub/domain/date-format';
+import { formatDate, formatDay } from '@runclub/domain/date-format';
 import { type Plan, PLAN_LABELS } from '@runclub/domain/membership';
 import { formatPrice } from '@runclub/domain/payment';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Repeat from 'lucide-react-native/icons/repeat';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
@@ -22,7 +23,7 @@ export const PLAN_COVERAGE: Record<Plan, string> = {
 function getKeyDate(membership: MembershipDetail): [label: string, date: CalendarDate | null] {
   const { status, renewsOn, pendingChange, trialEndsOn, expiresOn } = membership;
   if (status === 'trial') {
-    return trialEndsOn ? ['Free until', trialEndsOn] : ['Start before', expiresOn];
+    return trialEndsOn ? ['Free until', trialEndsOn] : ['Book a first practice before', expiresOn];
   }
   if (status === 'pastDue') return ['Due since', renewsOn];
   if (pendingChange) return [pendingChange === 'pause' ? 'Pauses on' : 'Ends on', renewsOn];
@@ -40,7 +41,7 @@ function Fact({ icon, text }: { icon: IconSource; text: string }): ReactNode {
 
 /** Worded for both the member and an admin. */
 export function MembershipCard({ membership }: { membership: MembershipDetail }): ReactNode {
-  const { plan, status, price, methodLabel } = membership;
+  const { plan, status, price, methodLabel, expiresOn } = membership;
   const [dateLabel, date] = getKeyDate(membership);
   return (
     <Card gap="lg">
@@ -64,6 +65,9 @@ export function MembershipCard({ membership }: { membership: MembershipDetail })
         <Fact icon={UsersRound} text={PLAN_COVERAGE[plan]} />
         {price && <Fact icon={Repeat} text={formatPrice(price)} />}
         {methodLabel && <Fact icon={CreditCard} text={methodLabel} />}
+        {status === 'pastDue' && expiresOn && (
+          <Fact icon={Hourglass} text={`Expires on ${formatDay(expiresOn)} if unpaid`} />
+        )}
       </Column>
     </Card>
   );

@@ -1,5 +1,4 @@
 import type { Billing } from '@runclub/contract/features/billing';
-import { formatDate } from '@runclub/domain/date-format';
 import type { PaidPlan } from '@runclub/domain/membership';
 import { isSettled } from '@runclub/domain/payment';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
@@ -59,7 +58,7 @@ export function MembershipScreen(): ReactNode {
   }
 
   const { membership, payments } = query.data;
-  const { status, offers, attempt, pendingChange, expiresOn } = membership;
+  const { status, offers, attempt, pendingChange } = membership;
   const offer = offers.find(({ plan }) => plan === (chosenPlan ?? membership.plan)) ?? offers[0];
   const hasPlanChoice = offers.some(({ plan }) => plan !== membership.plan);
 
@@ -69,10 +68,10 @@ export function MembershipScreen(): ReactNode {
       footer={!pendingChange && <PayButton membership={membership} offer={offer} />}
     >
       {attempt && <AttemptBanner attempt={attempt} />}
-      {status === 'pastDue' && expiresOn && (
+      {status === 'pastDue' && !attempt && (
         <Banner
-          tone="warning"
-          message={`Pay to book practices again. Unpaid, your membership expires on ${formatDate(expiresOn)}.`}
+          tone="danger"
+          message="Pay to book practices again. Your existing bookings stand."
         />
       )}
       <PendingChangeBanner membership={membership} />

@@ -1,13 +1,14 @@
 import type { PaidPlan } from '@runclub/domain/membership';
 import { formatAmount } from '@runclub/domain/money';
 import type { Price } from '@runclub/domain/payment';
-import { formatCount } from '@runclub/domain/text';
 import type { Option } from '../../ui/option';
 
-export const PERIOD_OPTIONS: Option<number>[] = [1, 3, 6, 12].map((monthCount) => ({
-  value: monthCount,
-  label: formatCount(monthCount, 'month'),
-}));
+export const PERIOD_OPTIONS: Option<number>[] = [
+  { value: 1, label: 'Month' },
+  { value: 3, label: 'Quarter' },
+  { value: 6, label: 'Half year' },
+  { value: 12, label: 'Year' },
+];
 
 /** A plan's price as form values. The amount is empty if the plan has no price. */
 export function getPriceValues(

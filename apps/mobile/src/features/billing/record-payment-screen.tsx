@@ -74,7 +74,7 @@ function RecordPaymentForm({ memberId, billing }: MemberBillingProps): ReactNode
       <ChoiceField
         control={control}
         name="periodMonths"
-        label="Pays for"
+        label="Pays for one"
         hint="Counted from the renewal date of an active or past-due membership, otherwise from today."
         options={PERIOD_OPTIONS}
       />

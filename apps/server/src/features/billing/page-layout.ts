@@ -1,6 +1,8 @@
 import escapeHtml from 'escape-html';
 
 const STYLE_SHEET = `
+  @font-face { font-family: Inter; font-weight: 100 900; font-display: swap;
+    src: url(/fonts/inter-latin.woff2); }
   :root { color-scheme: light dark; --page: #F6F5F2; --card: #FFFFFF; --text: #15181D;
     --muted: #5B626C; --accent: #C2410C; --on-accent: #FFFFFF; }
   @media (prefers-color-scheme: dark) {

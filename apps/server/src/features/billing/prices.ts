@@ -4,7 +4,7 @@ import { PAID_PLANS, type Plan } from '@runclub/domain/membership';
 import { parseAmount } from '@runclub/domain/money';
 import type { Price } from '@runclub/domain/payment';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { type Context, runInTransaction } from '../../context';
+import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { matchAny } from '../../db/expressions';
 
@@ -56,13 +56,14 @@ export async function previewPrices(
   return { dueCount, chargeCount: ports.payments ? savedMethodCount : 0 };
 }
 
-export async function savePrices(context: Context, input: Input<'setPrices'>): Promise<void> {
-  await runInTransaction(context, async ({ db }) => {
-    // Also locks the club's row, which serializes two admins.
-    await db.updateTable('club').set({ currency: input.currency }).execute();
-    await db.deleteFrom('prices').execute();
-    for (const { plan, amount, periodMonths } of parsePrices(input)) {
-      await db.insertInto('prices').values({ plan, amount, period_months: periodMonths }).execute();
-    }
-  });
+/** Replaces the currency and all prices, and returns the new prices. */
+export async function savePrices({ db }: Context, input: Input<'setPrices'>): Promise<Price[]> {
+  const prices = parsePrices(input);
+  // Also locks the club's row, which serializes two admins.
+  await db.updateTable('club').set({ currency: input.currency }).execute();
+  await db.deleteFrom('prices').execute();
+  for (const { plan, amount, periodMonths } of prices) {
+    await db.insertInto('prices').values({ plan, amount, period_months: periodMonths }).execute();
+  }
+  return prices;
 }
