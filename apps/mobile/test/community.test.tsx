@@ -71,6 +71,21 @@ test('Retry uploads only the photo that failed', async () => {
   expect(listUploadedUris(backend).slice(2)).toEqual(['file:///second-1600.jpg']);
 });
 
+test('a draft that is closed during its upload is not posted', async () => {
+  const { backend } = await composePostWithPhotos();
+  const createPost = jest.spyOn(backend.functions, 'createPost');
+  let finishUpload;
+  backend.upload.mockReturnValueOnce(new Promise((resolve) => (finishUpload = resolve)));
+  await pressControl('Post');
+  await screen.findByRole('progressbar', { name: 'Uploading photos' });
+
+  screen.unmount();
+  finishUpload({ id: createId(1) });
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(createPost).not.toHaveBeenCalled();
+});
+
 test('denied photo access replaces the attach button with a link to Settings', async () => {
   const { device } = renderApp({ path: 'wall/new' });
   await screen.findByRole('button', { name: 'Add photos' });

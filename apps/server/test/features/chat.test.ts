@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { listNotices } from '../support/booking-actions';
-import { addOpenThread } from '../support/community';
+import { addOpenThread, setMembershipStatus } from '../support/community';
 import { test } from '../support/fixtures';
 
 async function arrangeThread(club) {
@@ -238,11 +238,7 @@ describe('the notice', () => {
 
   test('skips a booked member who has lost the chat', async ({ club }) => {
     const { reader, sendText } = await arrangeThread(club);
-    await club.db
-      .updateTable('memberships')
-      .set({ status: 'expired' })
-      .where('member_id', '=', reader.id)
-      .execute();
+    await setMembershipStatus(club, reader, 'expired');
     await sendText('Hello');
     expect(await listNotices(reader)).toEqual([]);
   });

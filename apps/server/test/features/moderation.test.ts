@@ -1,7 +1,13 @@
 import { describe, expect } from 'vitest';
 import { autoHideJob } from '../../src/features/moderation/auto-hide';
 import { listNotices } from '../support/booking-actions';
-import { addOpenThread, addPost, addReports, listWallTexts } from '../support/community';
+import {
+  addOpenThread,
+  addPost,
+  addReports,
+  listWallTexts,
+  setMembershipStatus,
+} from '../support/community';
 import { test } from '../support/fixtures';
 
 async function arrangePost(club, reportCount = 0) {
@@ -71,6 +77,25 @@ describe('reports', () => {
     await expect(author.call('report', { ...target, reason: 'Oops' })).rejects.toMatchObject({
       code: 'ownContent',
     });
+  });
+
+  test('an expired member cannot report a post', async ({ club }) => {
+    const { target } = await arrangePost(club);
+    const user = await club.addUser({ status: 'expired' });
+    await expect(user.call('report', { ...target, reason: 'Spam' })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+
+  test('a paused member cannot report a message, although still booked', async ({ club }) => {
+    const { author, reader } = await arrangePost(club);
+    const practiceId = await addOpenThread(club, [author, reader]);
+    const { id } = await author.call('sendMessage', { practiceId, text: 'Hello' });
+    await setMembershipStatus(club, reader, 'paused');
+
+    const report = reader.call('report', { targetType: 'message', targetId: id, reason: 'Spam' });
+
+    await expect(report).rejects.toMatchObject({ code: 'notFound' });
   });
 
   test('an author cannot prevent a report by blocking the reader', async ({ club }) => {

@@ -1,5 +1,6 @@
 import { parseResponse } from '@runclub/contract/client';
 import { type Photo, PHOTOS_PATH } from '@runclub/contract/features/wall';
+import type { MembershipStatus } from '@runclub/domain/membership';
 import sharp from 'sharp';
 import { bookPractice } from './booking-actions';
 import type { TestClub, TestUser } from './test-club';
@@ -65,4 +66,12 @@ export async function downloadPhoto(club: TestClub, url: string) {
 
 export async function listWallTexts(user: TestUser) {
   return (await user.call('wall')).posts.map((post) => post.text);
+}
+
+export function setMembershipStatus(club: TestClub, user: TestUser, status: MembershipStatus) {
+  return club.db
+    .updateTable('memberships')
+    .set({ status })
+    .where('member_id', '=', user.id)
+    .execute();
 }

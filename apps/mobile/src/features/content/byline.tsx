@@ -2,7 +2,6 @@ import type { Content } from '@runclub/contract/content';
 import type { ReactNode } from 'react';
 import { useToday } from '../../backend/use-club-clock';
 import { Avatar } from '../../ui/avatar';
-import { Badge } from '../../ui/badge';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { formatNearbyDay } from './nearby-day';
@@ -20,13 +19,15 @@ export function Byline({
     <Row gap="md">
       <Avatar name={author.name} />
       <Column fill>
-        <Row>
-          <Text variant="row" numberOfLines={2}>
-            {author.name}
-          </Text>
-          {author.isCoach && <Badge tone="accent" label="Coach" />}
-        </Row>
+        <Text variant="row" numberOfLines={2}>
+          {author.name}
+        </Text>
         <Text variant="detail" color="muted">
+          {author.isCoach && (
+            <Text variant="label" color="accent">
+              Coach ·{' '}
+            </Text>
+          )}
           {formatNearbyDay(date, today)} {time}
         </Text>
       </Column>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Text } from '../../ui/text';
 import type { ColorName } from '../../ui/theme';
-import { useOpenLink } from './use-open-link';
+import { useOpenExternalApp } from '../calendar/use-open-external-app';
 
 /** Captures a web address without the punctuation that ends its sentence. */
 const URL_PATTERN = /(https?:\/\/\S*[^\s.,;:!?)'"’”])/;
@@ -16,7 +16,7 @@ interface LinkedTextProps {
 
 /** A member's text, in which web addresses can be tapped. */
 export function LinkedText({ text, color, numberOfLines }: LinkedTextProps): ReactNode {
-  const openLink = useOpenLink();
+  const openLink = useOpenExternalApp('This link doesn’t open');
   if (text === '') return null;
 
   function renderPart(part: string, index: number): ReactNode {
@@ -34,7 +34,6 @@ export function LinkedText({ text, color, numberOfLines }: LinkedTextProps): Rea
   }
 
   return (
-    // Android ignores numberOfLines on selectable text.
     <Text selectable={numberOfLines === undefined} color={color} numberOfLines={numberOfLines}>
       {text.split(URL_PATTERN).map(renderPart)}
     </Text>

@@ -10,7 +10,7 @@ import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
-import { useOpenLink } from '../content/use-open-link';
+import { useOpenExternalApp } from '../calendar/use-open-external-app';
 
 const RULES = [
   {
@@ -43,7 +43,7 @@ const RULES = [
 
 export function CommunityRulesScreen(): ReactNode {
   const { contactEmail } = useAccount().club;
-  const openLink = useOpenLink();
+  const openMailApp = useOpenExternalApp('This device has no mail app');
   return (
     <Screen>
       <ListCard>
@@ -57,7 +57,7 @@ export function CommunityRulesScreen(): ReactNode {
             <ListRow
               icon={Mail}
               title={contactEmail}
-              onPress={() => openLink(`mailto:${contactEmail}`)}
+              onPress={() => openMailApp(`mailto:${contactEmail}`)}
             />
           ) : (
             <ListRow

@@ -1,7 +1,7 @@
 import { ApiError } from '@runclub/contract/errors';
 import { type Photo, PHOTOS_PATH } from '@runclub/contract/features/wall';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useApi } from '../../backend/session';
 import { useBackendMutation } from '../../backend/use-backend-mutation';
 import { createRequestId } from '../content/request-id';
@@ -26,6 +26,14 @@ export function usePublishPost(): PublishMutation {
     hasInlineError: true,
   });
 
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
   async function uploadOnce(
     attachment: Attachment,
     onProgress: (fraction: number) => void,
@@ -45,6 +53,8 @@ export function usePublishPost(): PublishMutation {
         const photoId = await uploadOnce(attachment, (fraction) => {
           setUploadProgress((index + fraction) / attachments.length);
         });
+        // The user may have discarded the draft during the upload.
+        if (!isMounted.current) return;
         photoIds.push(photoId);
       }
       await createPost.mutateAsync({ text, photoIds, requestId });

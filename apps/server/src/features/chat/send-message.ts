@@ -6,8 +6,8 @@ import { type RawBuilder, sql } from 'kysely';
 import { type CallerContext, runInTransaction } from '../../context';
 import { NotFound, Refusal } from '../../http/refusal';
 import { getContentPath } from '../moderation/content';
+import { insertReply } from '../moderation/insert-reply';
 import { listRecipientIds } from '../moderation/recipients';
-import { loadOriginalId } from '../moderation/retries';
 import { queueNotice } from '../notices/queue-notice';
 import { findThread, IS_THREAD_BOOKING } from './store';
 
@@ -38,7 +38,7 @@ async function notifyParticipants(transaction: CallerContext, thread: Thread): P
 
 export async function sendMessage(
   context: CallerContext,
-  { practiceId, text, requestId }: Input<'sendMessage'>,
+  { practiceId, ...reply }: Input<'sendMessage'>,
 ): Promise<Output<'sendMessage'>> {
   const thread = await findThread(context, practiceId);
   if (!thread) throw new NotFound('chat');
@@ -46,22 +46,8 @@ export async function sendMessage(
   if (refusal) throw new Refusal(refusal);
 
   return runInTransaction(context, async (transaction) => {
-    const { db, caller, now } = transaction;
-    const message = await db
-      .insertInto('messages')
-      .values({
-        practice_id: practiceId,
-        author_id: caller.id,
-        request_id: requestId,
-        text,
-        created_at: now,
-      })
-      .onConflict((conflict) => conflict.columns(['author_id', 'request_id']).doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (!message) return { id: await loadOriginalId(transaction, 'messages', requestId) };
-
-    await notifyParticipants(transaction, thread);
-    return message;
+    const { id, isNew } = await insertReply(transaction, { practice_id: practiceId }, reply);
+    if (isNew) await notifyParticipants(transaction, thread);
+    return { id };
   });
 }

@@ -18,14 +18,17 @@ async function listItems(context: CallerContext, contentIds: string[]): Promise<
     .selectFrom('contents')
     .innerJoin('users', 'users.id', 'contents.author_id')
     .innerJoin('members', 'members.id', 'users.id')
-    .leftJoin('practices', 'practices.id', 'contents.parent_id')
-    .select([
+    .select((eb) => [
       selectContent('contents').as('content'),
       selectPostPhotos(db, 'contents.id').as('photos'),
       'contents.type',
       'members.role',
       'members.name as rosterName',
-      'practices.title as practiceTitle',
+      eb
+        .selectFrom('practices')
+        .select('title')
+        .whereRef('practices.id', '=', 'contents.parent_id')
+        .as('practiceTitle'),
       sql<boolean>`users.suspension_reason is not null`.as('isAuthorSuspended'),
       collectStrings(
         selectOpenReports(db)

@@ -1,7 +1,7 @@
 import type { Input } from '@runclub/contract';
-import { sql } from 'kysely';
 import { type CallerContext, runInTransaction } from '../../context';
 import { NotFound, Refusal } from '../../http/refusal';
+import { listStaffIds } from '../accounts/staff';
 import { findThread } from '../chat/store';
 import { queueNotice } from '../notices/queue-notice';
 import { applyAutoHide } from './auto-hide';
@@ -9,21 +9,16 @@ import { lockContent, type LockedContent, REPORT_NOTICE_KEY } from './store';
 
 /** Ignores blocks, so that an author cannot prevent a report by blocking the reader first. */
 async function canReport(context: CallerContext, content: LockedContent): Promise<boolean> {
-  return content.type !== 'message' || (await findThread(context, content.parentId)) !== undefined;
+  if (content.type !== 'message') return true;
+  if (!context.caller.permissions.readChat) return false;
+  return (await findThread(context, content.parentId)) !== undefined;
 }
 
 async function notifyCoaches(transaction: CallerContext, content: LockedContent): Promise<void> {
-  const coaches = await transaction.db
-    .selectFrom('members')
-    .innerJoin('users', 'users.id', 'members.id')
-    .select('users.id')
-    .where('members.role', '<>', sql.lit('member'))
-    .where('users.suspension_reason', 'is', null)
-    .where('users.id', '<>', transaction.caller.id)
-    .execute();
+  const coachIds = await listStaffIds(transaction.db, 'coach');
   await queueNotice(transaction, {
     kind: 'moderation',
-    userIds: coaches.map((coach) => coach.id),
+    userIds: coachIds.filter((id) => id !== transaction.caller.id),
     title: 'New report to review',
     body: `A member reported a ${content.type}`,
     path: '/coach/moderation',

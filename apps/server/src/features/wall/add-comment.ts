@@ -2,18 +2,18 @@ import type { Input, Output } from '@runclub/contract';
 import { type CallerContext, runInTransaction } from '../../context';
 import { NotFound } from '../../http/refusal';
 import { getContentPath } from '../moderation/content';
+import { insertReply } from '../moderation/insert-reply';
 import { listRecipientIds } from '../moderation/recipients';
-import { loadOriginalId } from '../moderation/retries';
 import { isVisibleTo } from '../moderation/visibility';
 import { queueNotice } from '../notices/queue-notice';
 import { getCommentNoticeKey } from './store';
 
 export function addComment(
   context: CallerContext,
-  { postId, text, requestId }: Input<'addComment'>,
+  { postId, ...reply }: Input<'addComment'>,
 ): Promise<Output<'addComment'>> {
   return runInTransaction(context, async (transaction) => {
-    const { db, caller, now } = transaction;
+    const { db, caller } = transaction;
     const post = await db
       .selectFrom('posts')
       .select('author_id')
@@ -22,19 +22,8 @@ export function addComment(
       .executeTakeFirst();
     if (!post) throw new NotFound('post');
 
-    const comment = await db
-      .insertInto('comments')
-      .values({
-        post_id: postId,
-        author_id: caller.id,
-        request_id: requestId,
-        text,
-        created_at: now,
-      })
-      .onConflict((conflict) => conflict.columns(['author_id', 'request_id']).doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (!comment) return { id: await loadOriginalId(transaction, 'comments', requestId) };
+    const { id, isNew } = await insertReply(transaction, { post_id: postId }, reply);
+    if (!isNew) return { id };
 
     // The notice has no name or text, because a later block or deletion could not recall a push.
     await queueNotice(transaction, {
@@ -45,6 +34,6 @@ export function addComment(
       path: getContentPath('comment', postId),
       gatherKey: getCommentNoticeKey(postId),
     });
-    return comment;
+    return { id };
   });
 }

@@ -5,8 +5,13 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { createContext, type Dependencies } from '../../context';
 import { authorizeRequest } from '../../http/authorize';
 import { InvalidInput, NotFound, Refusal } from '../../http/refusal';
+import {
+  getRemainingValiditySec,
+  SIGNED_PATH_PATTERN,
+  type SignedPathParams,
+} from '../../signed-path';
 import { getPhotoPath } from './photo-files';
-import { addPhotoUrls, getRemainingValiditySec, type SignedPhotoParams } from './photo-urls';
+import { addPhotoUrls } from './photo-urls';
 import { savePhoto } from './save-photo';
 
 const MAX_UPLOAD_MEGABYTES = 10;
@@ -43,10 +48,10 @@ export async function registerWallRoutes(
     return addPhotoUrls(context, photo);
   });
 
-  app.get<{ Params: SignedPhotoParams }>(
-    `${PHOTOS_PATH}/:expiresAt/:signature/:fileName`,
+  app.get<{ Params: SignedPathParams }>(
+    PHOTOS_PATH + SIGNED_PATH_PATTERN,
     async ({ params }, reply) => {
-      const validitySec = getRemainingValiditySec(createContext(dependencies), params);
+      const validitySec = getRemainingValiditySec(createContext(dependencies), PHOTOS_PATH, params);
       if (validitySec === 0) throw new NotFound('photo');
 
       const path = getPhotoPath(dependencies.settings, params.fileName);
