@@ -27,8 +27,7 @@ function getAspectRatio([first, second]: Photo[]): number {
 
 export function PhotoGrid({ photos }: { photos: Photo[] }): ReactNode {
   const styles = useStyles();
-  // Holds the photos too, because a list may recycle this view for another post meanwhile.
-  const [viewer, setViewer] = useState<{ photos: Photo[]; initialIndex: number } | null>(null);
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const columns = COLUMN_LAYOUTS[photos.length];
   if (!columns) return null;
 
@@ -39,7 +38,7 @@ export function PhotoGrid({ photos }: { photos: Photo[] }): ReactNode {
       <Touchable
         key={index}
         aria-label={`View photo ${index + 1} of ${photos.length}`}
-        onPress={() => setViewer({ photos, initialIndex: index })}
+        onPress={() => setViewerIndex(index)}
         style={styles.tile}
       >
         <PhotoImage photo={photo} />
@@ -56,7 +55,13 @@ export function PhotoGrid({ photos }: { photos: Photo[] }): ReactNode {
           </Column>
         ))}
       </Row>
-      {viewer && <PhotoViewer {...viewer} onClose={() => setViewer(null)} />}
+      {viewerIndex !== null && (
+        <PhotoViewer
+          photos={photos}
+          initialIndex={viewerIndex}
+          onClose={() => setViewerIndex(null)}
+        />
+      )}
     </>
   );
 }

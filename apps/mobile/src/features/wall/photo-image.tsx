@@ -25,7 +25,6 @@ export function PhotoImage({ photo, label = '', isFullSize = false }: PhotoImage
       placeholderContentFit="contain"
       // A disk cache would keep photos after sign-out, and after their post is hidden or deleted.
       cachePolicy="memory"
-      recyclingKey={photo.id}
       accessible={label !== ''}
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}

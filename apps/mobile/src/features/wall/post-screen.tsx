@@ -1,14 +1,13 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { Content } from '@runclub/contract/content';
 import { formatCount } from '@runclub/domain/text';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useAccount } from '../../backend/session';
 import { useBackendMutation } from '../../backend/use-backend-mutation';
 import { useBackendQuery } from '../../backend/use-backend-query';
-import { ListCardSlice } from '../../ui/card';
+import { ListCard } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { QueryStatus } from '../../ui/query-status';
@@ -49,7 +48,7 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
   const { postId } = route.params;
   const navigation = useNavigation();
   const { permissions } = useAccount();
-  const list = useRef<FlashListRef<Content>>(null);
+  const scrollView = useRef<ScrollView>(null);
   const query = useBackendQuery('getPost', { postId }, { pollIntervalMs: POLL_INTERVAL_MS });
   const refreshControl = useRefreshControl(query);
   const addComment = useBackendMutation('addComment');
@@ -59,7 +58,7 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
 
   const sentCommentId = addComment.data?.id;
   useEffect(() => {
-    if (sentCommentId) list.current?.scrollToEnd();
+    if (sentCommentId) scrollView.current?.scrollToEnd();
   }, [sentCommentId]);
 
   if (isNotFoundError(query.error)) {
@@ -86,45 +85,39 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
 
   return (
     <ScreenFrame footer={post?.visibility === 'visible' && footer}>
-      <FlashList
-        ref={list}
-        data={comments}
-        keyExtractor={(comment) => comment.id}
+      <ScrollView
+        ref={scrollView}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <Column gap="lg" style={styles.header}>
-            <QueryStatus query={query} skeletonHeights={[240, 96, 96]} />
-            {post && (
-              <>
-                <PostCard
-                  post={post}
-                  onOpenMenu={() => openPostMenu(post, () => navigation.goBack())}
+        contentContainerStyle={styles.content}
+      >
+        <QueryStatus query={query} skeletonHeights={[240, 96, 96]} />
+        {post && (
+          <>
+            <PostCard
+              post={post}
+              onOpenMenu={() => openPostMenu(post, () => navigation.goBack())}
+            />
+            <Text variant="label" color="muted" role="heading">
+              {comments.length > 0 ? formatCount(comments.length, 'comment') : 'No comments yet'}
+            </Text>
+            <ListCard>
+              {comments.map((comment) => (
+                <CommentRow
+                  key={comment.id}
+                  comment={comment}
+                  onOpenMenu={() => openCommentMenu(comment)}
                 />
-                <Text variant="label" color="muted" role="heading">
-                  {comments.length > 0
-                    ? formatCount(comments.length, 'comment')
-                    : 'No comments yet'}
-                </Text>
-              </>
-            )}
-          </Column>
-        }
-        renderItem={({ item: comment, index }) => (
-          <View style={getColumnStyle()}>
-            <ListCardSlice isFirst={index === 0} isLast={index === comments.length - 1}>
-              <CommentRow comment={comment} onOpenMenu={() => openCommentMenu(comment)} />
-            </ListCardSlice>
-          </View>
+              ))}
+            </ListCard>
+          </>
         )}
-      />
+      </ScrollView>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: space.lg },
-  header: { ...getColumnStyle(), paddingVertical: space.sm },
+  content: { ...getColumnStyle(), gap: space.md, paddingTop: space.sm, paddingBottom: space.lg },
   comment: { padding: space.lg },
 });

@@ -1,10 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { getQueryKey } from '../../backend/query-options';
 import { useAccount, useApi } from '../../backend/session';
 import { Button } from '../../ui/button';
@@ -54,12 +53,12 @@ export function WallFeed(): ReactNode {
 
   return (
     <ScreenFrame>
-      <FlashList
+      <FlatList
         data={posts}
         keyExtractor={(post) => post.id}
         refreshControl={useRefreshControl(query)}
-        // By default a new post would be inserted above the viewport, where nobody sees it.
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={5}
+        windowSize={7}
         onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
         onEndReachedThreshold={1}
         ListHeaderComponent={
