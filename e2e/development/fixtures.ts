@@ -34,13 +34,7 @@ export const test = browserTest.extend<DevelopmentFixtures>({
       const port = await getPort({ host: '127.0.0.1' });
       const child = spawnNode(['--import', import.meta.resolve('tsx'), DEV_ENTRY], {
         cwd: directory,
-        env: {
-          ...process.env,
-          // Set by Playwright. Node.js prints a warning if NO_COLOR is set too.
-          FORCE_COLOR: undefined,
-          DATABASE_URL: databaseUrl,
-          PORT: String(port),
-        },
+        env: { ...process.env, DATABASE_URL: databaseUrl, PORT: String(port) },
       });
       processes.push(child);
       return { ...child, url: `http://localhost:${port}` };

@@ -13,9 +13,12 @@ import { createLogger } from '@runclub/server/src/log';
 import { coreVariables, createSettings, parseVariables } from '@runclub/server/src/settings';
 import { startSmtpServer } from '@runclub/server/test/support/smtp-server';
 import getPort from 'get-port';
+import manifest from '../../package.json' with { type: 'json' };
 import { type NodeProcess, spawnNode } from './node-process';
 
 const SERVER_BUNDLE = fileURLToPath(new URL('../../apps/server/dist/main.js', import.meta.url));
+/** The options with which `npm start` runs Node.js. */
+const NODE_OPTIONS = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 
 export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
 export type ProductionServer = Awaited<ReturnType<Deployment['startServer']>>;
@@ -47,7 +50,7 @@ export async function createDeployment() {
 
   /** An override of `undefined` unsets the variable. */
   function spawnServer(overrides: NodeJS.ProcessEnv) {
-    const child = spawnNode([SERVER_BUNDLE], {
+    const child = spawnNode([...NODE_OPTIONS, SERVER_BUNDLE], {
       cwd: directory,
       env: { ...variables, ...overrides },
     });
