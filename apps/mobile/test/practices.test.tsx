@@ -76,7 +76,7 @@ describe('practice detail', () => {
     practices[0].program = 'youth';
     renderApp({ path: PRACTICE_PATH, backend });
 
-    fireEvent(await screen.findByRole('switch', { name: 'Mia Ruiz' }), 'valueChange', true);
+    fireEvent(await screen.findByLabelText('Mia Ruiz'), 'valueChange', true);
 
     expect(await screen.findByText('Booked')).toBeOnTheScreen();
     expect(practices[0].bookedAthleteIds).toEqual([createId(20)]);
@@ -215,7 +215,7 @@ test('a listed notice opens its screen', async () => {
 test('a member mutes one kind of notice', async () => {
   const { backend } = renderApp({ path: 'profile/notifications' });
 
-  fireEvent(await screen.findByRole('switch', { name: 'Practice chat' }), 'valueChange', false);
+  fireEvent(await screen.findByLabelText('Practice chat'), 'valueChange', false);
 
   await waitFor(() =>
     expect(backend.functions.getNoticeSettings({})).toEqual({

@@ -71,13 +71,3 @@ export async function listFamilyAthleteIds(db: Database, memberId: string): Prom
     .execute();
   return athletes.map((athlete) => athlete.id);
 }
-
-/** Serializes the bookings that share a trial, and orders them against membership changes. */
-export async function lockCoveringMemberships(db: Database, athleteIds: string[]): Promise<void> {
-  await sql`
-    select from memberships
-    where member_id = any(array(
-      select unnest(${COVERING_MEMBER_IDS}) from athletes where id = any(${athleteIds})))
-    order by id
-    for no key update`.execute(db);
-}
