@@ -58,6 +58,21 @@ test('deleting a result returns to a history without it', async () => {
   expect(await screen.findByRole('img', { name: 'Progress chart of 1 result' })).toBeOnTheScreen();
 });
 
+test('the end of the attended practices loads the next page', async () => {
+  const backend = createMemoryBackend();
+  const [practice] = backend.store.practices;
+  const pages = [
+    { practices: [practice], nextOffset: 1 },
+    { practices: [{ ...practice, id: createId(690), title: 'Hill clinic' }], nextOffset: null },
+  ];
+  backend.functions.listAttendedPractices = ({ offset }) => pages[offset];
+  renderApp({ path: `athletes/${ATHLETE_ID}/practices`, backend });
+
+  fireEvent(await screen.findByText('Track night'), 'endReached');
+
+  expect(await screen.findByText('Hill clinic')).toBeOnTheScreen();
+});
+
 test('unsaved time trial times survive a restart offline', async () => {
   const path = `practices/${PRACTICE_ID}/time-trial`;
   const { backend, device } = renderApp({ path, backend: createMemoryBackend('coach') });

@@ -10,6 +10,7 @@ interface ListScreenProps<Item> extends ComponentProps<typeof Screen> {
   items: Item[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
+  onEndReached?: () => void;
 }
 
 /** A Screen whose `children` are followed by one card of virtualized rows. */
@@ -17,6 +18,7 @@ export function ListScreen<Item>({
   items,
   getKey,
   renderRow,
+  onEndReached,
   children,
   header,
   footer,
@@ -45,6 +47,7 @@ export function ListScreen<Item>({
           </Column>
         }
         contentContainerStyle={styles.content}
+        onEndReached={onEndReached}
         initialNumToRender={15}
         windowSize={5}
         // Lets the keyboard scroll rows that have no control of their own.

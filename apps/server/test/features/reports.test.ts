@@ -1,3 +1,4 @@
+import { addDays } from '@runclub/domain/calendar';
 import Papa from 'papaparse';
 import { describe, expect } from 'vitest';
 import { test } from '../support/fixtures';
@@ -86,15 +87,15 @@ describe('attendance', () => {
     });
   });
 
-  test('the full list has the attended practices that the history leaves out', async ({ club }) => {
+  test('the next page of attended practices continues where the first ended', async ({ club }) => {
     const user = await club.addUser();
-    for (const day of [1, 2, 3, 4, 5, 6]) await addBooking(club, user, `2027-02-0${day}`);
-    const input = { athleteId: user.athleteId };
-    const { recentPractices } = await user.call('athleteHistory', input);
-    expect((await user.call('listAttendedPractices', input)).practices).toMatchObject([
-      ...recentPractices,
-      { date: '2027-02-01' },
-    ]);
+    for (let day = 0; day < 31; day++) await addBooking(club, user, addDays('2027-01-01', day));
+    const { athleteId } = user;
+
+    const { nextOffset } = await user.call('listAttendedPractices', { athleteId });
+    const lastPage = await user.call('listAttendedPractices', { athleteId, offset: nextOffset });
+
+    expect(lastPage).toMatchObject({ practices: [{ date: '2027-01-01' }], nextOffset: null });
   });
 });
 

@@ -2,7 +2,7 @@ import type { ConsentText } from '@runclub/contract/features/families';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import type { BackendForm } from '../../forms/use-backend-form';
-import { Button } from '../../ui/button';
+import { Button, type ButtonProps } from '../../ui/button';
 import { CheckboxRow } from '../../ui/checkbox';
 import { Field } from '../../ui/field';
 import { Screen } from '../../ui/screen';
@@ -33,6 +33,8 @@ interface ConsentFormProps<Name extends ConsentFunction> extends PropsWithChildr
   form: BackendForm<Name>;
   consentText: ConsentText;
   submitLabel: string;
+  /** Shown below the consent text. */
+  secondaryAction?: ButtonProps;
 }
 
 /** The checkbox sits by the button, so that its error shows however long the text is. */
@@ -40,6 +42,7 @@ export function ConsentForm<Name extends ConsentFunction>({
   form,
   consentText,
   submitLabel,
+  secondaryAction,
   children,
 }: ConsentFormProps<Name>): ReactNode {
   const footer = (
@@ -58,6 +61,7 @@ export function ConsentForm<Name extends ConsentFunction>({
       <Screen footer={footer}>
         {children}
         <ConsentTextCard consentText={consentText} />
+        {secondaryAction && <Button {...secondaryAction} />}
       </Screen>
     </FormProvider>
   );

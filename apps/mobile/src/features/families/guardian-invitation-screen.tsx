@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useBackendMutation } from '../../backend/use-backend-mutation';
 import { useBackendQuery } from '../../backend/use-backend-query';
 import { useBackendForm } from '../../forms/use-backend-form';
-import { Button } from '../../ui/button';
 import { useDialog } from '../../ui/dialog';
 import { Text } from '../../ui/text';
 import { AthleteHeading } from '../athletes/athlete-heading';
@@ -39,13 +38,17 @@ function InvitationForm({ invitation, consentText }: InvitationFormProps): React
   }
 
   return (
-    <ConsentForm form={form} consentText={consentText} submitLabel="Accept">
+    <ConsentForm
+      form={form}
+      consentText={consentText}
+      submitLabel="Accept"
+      secondaryAction={{ label: 'Decline', onPress: confirmDecline, isBusy: decline.isPending }}
+    >
       <AthleteHeading name={childName} detail={`Invitation from ${firstGuardianName}`} />
       <Text>
         As a second guardian you can book their practices and see their records. You don’t need a
         membership of your own.
       </Text>
-      <Button label="Decline" onPress={confirmDecline} isBusy={decline.isPending} />
     </ConsentForm>
   );
 }

@@ -1,33 +1,13 @@
 import type { Input } from '@runclub/contract';
-import type { AthleteHistory, AttendedPractice } from '@runclub/contract/features/results';
+import type { AthleteHistory } from '@runclub/contract/features/results';
 import { getFiveKEquivalent } from '@runclub/domain/paces';
 import { listRecords } from '@runclub/domain/records';
-import { type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import type { CallerContext, Context } from '../../context';
+import type { CallerContext } from '../../context';
 import { loadVisibleAthlete } from '../athletes/ownership';
-import { selectPracticeHistory } from './store';
+import { selectAttendedCount, selectAttendedPractices } from './attendance';
 
-const RECENT_PRACTICE_COUNT = 5;
-
-function selectAttendedCount(athleteId: string): RawBuilder<number> {
-  return sql`(select count(*) from bookings where athlete_id = ${athleteId} and status = 'attended')`;
-}
-
-/** Walks back from today and stops early, where a join would read the athlete's every booking. */
-function selectRecentPractices(
-  { db, today }: Context,
-  athleteId: string,
-): RawBuilder<AttendedPractice[]> {
-  const isAttended = sql<boolean>`(
-    select attended from bookings where practice_id = practices.id and athlete_id = ${athleteId})`;
-  return jsonArrayFrom(
-    selectPracticeHistory(db)
-      .where('date', '<=', today)
-      .where(isAttended)
-      .limit(sql<number>`least(${RECENT_PRACTICE_COUNT}, ${selectAttendedCount(athleteId)})`),
-  );
-}
+const RECENT_PAGE = { offset: 0, limit: 5 };
 
 export async function getAthleteHistory(
   context: CallerContext,
@@ -46,7 +26,7 @@ export async function getAthleteHistory(
           .orderBy('sequence_number'),
       ).as('results'),
       selectAttendedCount(athleteId).as('attendedCount'),
-      selectRecentPractices(context, athleteId).as('recentPractices'),
+      jsonArrayFrom(selectAttendedPractices(context, athleteId, RECENT_PAGE)).as('recentPractices'),
     ])
     .executeTakeFirstOrThrow();
 

@@ -1,17 +1,16 @@
 import type { Input, Output } from '@runclub/contract';
 import type { CallerContext } from '../../context';
 import { loadVisibleAthlete } from '../athletes/ownership';
-import { selectPracticeHistory } from './store';
+import { selectAttendedPractices } from './attendance';
+
+const PAGE_SIZE = 30;
 
 export async function listAttendedPractices(
   context: CallerContext,
-  { athleteId }: Input<'listAttendedPractices'>,
+  { athleteId, offset = 0 }: Input<'listAttendedPractices'>,
 ): Promise<Output<'listAttendedPractices'>> {
   const athlete = await loadVisibleAthlete(context, athleteId);
-  const practices = await selectPracticeHistory(context.db)
-    .innerJoin('bookings', 'bookings.practice_id', 'practices.id')
-    .where('athlete_id', '=', athlete.id)
-    .where('status', '=', 'attended')
-    .execute();
-  return { practices };
+  const page = { offset, limit: PAGE_SIZE };
+  const practices = await selectAttendedPractices(context, athlete.id, page).execute();
+  return { practices, nextOffset: practices.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
 }

@@ -1,10 +1,9 @@
-import type { AttendedPractice } from '@runclub/contract/features/results';
 import type { RaceTime } from '@runclub/domain/paces';
 import { convertToPaceTime } from '@runclub/domain/race-time';
 import { type DatedRaceTime, isNewRecord, type ResultSource } from '@runclub/domain/records';
-import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Caller, CallerContext } from '../../context';
-import type { Database, Tables } from '../../db/database';
+import type { Database } from '../../db/database';
 import { NotFound } from '../../http/refusal';
 import { canSeeAthlete } from '../athletes/ownership';
 
@@ -69,15 +68,4 @@ export function selectPreviousBest(): RawBuilder<number | null> {
     select min(earlier.time_sec) from results as earlier
     where earlier.athlete_id = results.athlete_id and earlier.distance = results.distance
       and (earlier.date, earlier.sequence_number) < (results.date, results.sequence_number))`;
-}
-
-/** Newest first. The caller filters by athlete. */
-export function selectPracticeHistory(
-  db: Database,
-): SelectQueryBuilder<Tables, 'practices', AttendedPractice> {
-  return db
-    .selectFrom('practices')
-    .select(['practices.id', 'title', 'practices.date', 'location_text as locationText'])
-    .orderBy('practices.date', 'desc')
-    .orderBy('practices.starts_at', 'desc');
 }
