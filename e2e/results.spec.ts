@@ -26,8 +26,8 @@ test('acceptance 5: personal paces', async ({ page, club }) => {
   await clickButton(page, 'Save');
 
   await expect(page).toHaveURL(/\/training/);
-  await expect(getVisibleText(page, '5:30/km')).toBeVisible();
-  await expect(getVisibleText(page, '6:15–6:45/km')).toBeVisible();
+  await expect(getVisibleText(page, /^Tempo\s*5:30\/km$/)).toBeVisible();
+  await expect(getVisibleText(page, /^Easy\s*6:15–6:45\/km$/)).toBeVisible();
 });
 
 test('a fast mile sets paces through its 5K equivalent in one tap', async ({ page, club }) => {

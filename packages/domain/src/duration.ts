@@ -13,7 +13,7 @@ interface DurationParts {
   seconds: number;
 }
 
-export function splitDuration(durationSec: number): DurationParts {
+function splitDuration(durationSec: number): DurationParts {
   const wholeSeconds = roundHalfUp(durationSec);
   return {
     hours: Math.floor(wholeSeconds / 3600),

@@ -3,7 +3,7 @@ import { formatDuration } from './duration';
 export const DISTANCES = ['mile', '5k', '10k', 'half', 'marathon'] as const;
 export type Distance = (typeof DISTANCES)[number];
 
-export const DISTANCE_METERS: Record<Distance, number> = {
+const DISTANCE_METERS: Record<Distance, number> = {
   mile: 1609.344,
   '5k': 5000,
   '10k': 10_000,
