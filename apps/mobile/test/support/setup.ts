@@ -7,9 +7,4 @@ jest.mock(
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
-// FlashList renders only what fits, and Jest measures every view as empty.
-jest.mock('@shopify/flash-list', () => ({
-  FlashList: jest.requireActual('react-native').FlatList,
-}));
-
 configure({ asyncUtilTimeout: 15_000 });

@@ -6,7 +6,6 @@ import { billingJobs } from './billing';
 import { libraryJobs } from './library';
 import { moderationJobs } from './moderation';
 import { noticeJobs } from './notices';
-import { privacyJobs } from './privacy';
 import { waitlistJobs } from './waitlist';
 import { wallJobs } from './wall';
 
@@ -18,7 +17,6 @@ export const jobs: Job<unknown>[] = [
   ...libraryJobs,
   ...moderationJobs,
   ...noticeJobs,
-  ...privacyJobs,
   ...waitlistJobs,
   ...wallJobs,
 ];

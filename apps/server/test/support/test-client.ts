@@ -3,8 +3,6 @@ import { callFunction } from '@runclub/contract/client';
 import type { FunctionDefinition } from '@runclub/contract/define';
 import { type ApiError, COMMON_ERROR_STATUSES } from '@runclub/contract/errors';
 
-export type TestClient = ReturnType<typeof createTestClient>;
-
 /** The app's own HTTP client. It also fails on a refusal that the contract does not declare. */
 export function createTestClient(serverUrl: string, token: string | null) {
   return {

@@ -1,6 +1,5 @@
 import type { privacyContract } from '@runclub/contract/features/privacy';
 import type { Handlers } from '../../http/handler';
-import type { Job } from '../../jobs/job';
 import { deleteAccount } from './delete-account';
 import { exportMyData } from './export-my-data';
 import { signOutEverywhere } from './sign-out-everywhere';
@@ -10,5 +9,3 @@ export const privacyHandlers: Handlers<typeof privacyContract> = {
   exportMyData,
   signOutEverywhere,
 };
-
-export const privacyJobs: Job<unknown>[] = [];
