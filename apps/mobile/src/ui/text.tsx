@@ -5,7 +5,8 @@ import { type ColorName, FONT_FAMILY, textVariants, useColors } from './theme';
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof textVariants;
   color?: ColorName;
-  align?: 'center' | 'right';
+  /** Left by default, also for a name in a right-to-left script. */
+  align?: 'left' | 'center' | 'right';
   /** Gives digits equal widths, for times, paces and counts. Inter then widens hyphens too. */
   tabular?: boolean;
 }
@@ -13,7 +14,7 @@ interface TextProps extends NativeTextProps {
 export function Text({
   variant = 'body',
   color = 'text',
-  align,
+  align = 'left',
   tabular,
   style,
   ...props
