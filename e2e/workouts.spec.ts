@@ -53,6 +53,27 @@ for (const [input, drag] of Object.entries({ mouse: dragWithMouse, touch: dragWi
   });
 }
 
+test('a second drag in a scrolled list lands where it is dropped', async ({ page, club }) => {
+  const steps = Array.from({ length: 20 }, (_, index) => ({
+    type: 'run',
+    reps: 1,
+    distanceM: 100 + index,
+    durationSec: null,
+    zone: 'rep',
+  }));
+  const workoutId = await club.addWorkout({ steps });
+  await openAs(page, await club.addUser({ role: 'coach' }), `/coach/workouts/${workoutId}`);
+  const handles = page.getByTestId('drag-handle');
+  const lastSteps = page.getByRole('button', { name: /^11[6-9] m/ });
+  await handles.nth(19).scrollIntoViewIfNeeded();
+
+  await dragWithMouse(handles.nth(16), handles.nth(19));
+  await expect(lastSteps).toHaveText([/117/, /118/, /119/, /116/]);
+  await dragWithMouse(handles.nth(19), handles.nth(17));
+
+  await expect(lastSteps).toHaveText([/117/, /116/, /118/, /119/]);
+});
+
 test('a coach copies last week', async ({ page, club }) => {
   await club.addWorkout({ date: '2027-02-23' });
   await openAs(page, await club.addUser({ role: 'coach' }), '/coach/workouts');

@@ -1,5 +1,5 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { lazy, type ReactElement, type ReactNode, Suspense, useState } from 'react';
+import { lazy, type ReactElement, type ReactNode, Suspense, useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import type DragListViewComponent from './drag-list-view';
 import { Icon } from './icon';
@@ -32,6 +32,23 @@ function DragHandle({ onGrab }: { onGrab: () => void }): ReactNode {
   );
 }
 
+interface KeyedItem<Item> {
+  key: string;
+  item: Item;
+}
+
+/** The rows as they were dropped, which show until the caller has handled the move. */
+interface Drop<Item> {
+  rows: KeyedItem<Item>[];
+  completion: Promise<unknown>;
+}
+
+function changeKey<Item>(rows: KeyedItem<Item>[], rowIndex: number): KeyedItem<Item>[] {
+  return rows.map((row, index) =>
+    index === rowIndex ? { ...row, key: `${row.key}:dropped` } : row,
+  );
+}
+
 export interface DragRow<Item> {
   item: Item;
   index: number;
@@ -60,15 +77,20 @@ export function DragList<Item>({
   footer,
 }: DragListProps<Item>): ReactNode {
   const styles = useStyles();
-  const [droppedItems, setDroppedItems] = useState<Item[] | null>(null);
+  const [drop, setDrop] = useState<Drop<Item> | null>(null);
+  const rows = drop?.rows ?? items.map((item) => ({ key: getKey(item), item }));
 
-  // The library resets its offsets only when the order changes, even if `onMove` ignores the drop.
-  async function finishMove(reordered: Item[], fromIndex: number, toIndex: number): Promise<void> {
-    setDroppedItems(reordered);
-    try {
-      await onMove(fromIndex, toIndex);
-    } finally {
-      requestAnimationFrame(() => setDroppedItems(null));
+  useEffect(() => {
+    void drop?.completion.finally(() => requestAnimationFrame(() => setDrop(null)));
+  }, [drop]);
+
+  // The library forgets a drag only when the keys change, and otherwise misplaces the next one. So
+  // every drop changes them, also one that moves nothing or that `onMove` ignores.
+  function finishDrag(droppedRows: KeyedItem<Item>[], fromIndex: number, toIndex: number): void {
+    if (fromIndex === toIndex) {
+      setDrop({ rows: changeKey(droppedRows, toIndex), completion: Promise.resolve() });
+    } else {
+      setDrop({ rows: droppedRows, completion: Promise.resolve(onMove(fromIndex, toIndex)) });
     }
   }
 
@@ -81,20 +103,18 @@ export function DragList<Item>({
       }
     >
       <DragListView
-        data={droppedItems ?? items}
-        keyExtractor={getKey}
-        renderItem={({ item, drag, isActive }) => (
+        data={rows}
+        keyExtractor={({ key }) => key}
+        renderItem={({ item: row, drag, isActive }) => (
           <View style={isActive && styles.held}>
             {renderRow({
-              item,
-              index: (droppedItems ?? items).indexOf(item),
+              item: row.item,
+              index: rows.indexOf(row),
               handle: <DragHandle onGrab={drag} />,
             })}
           </View>
         )}
-        onDragEnd={({ data, from, to }) => {
-          if (from !== to) void finishMove(data, from, to);
-        }}
+        onDragEnd={({ data, from, to }) => finishDrag(data, from, to)}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         initialNumToRender={INITIAL_ROW_COUNT}
