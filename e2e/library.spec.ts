@@ -38,6 +38,18 @@ test('a clip of the starter set plays', async ({ page, club }) => {
   await expectVideoToPlay(page);
 });
 
+test('a video that failed to load plays after a retry', async ({ page, club }) => {
+  const coach = await club.addUser({ role: 'coach' });
+  const { id } = await coach.call('saveRoutine', createRoutineInput('squat'));
+  await openAs(page, coach, `/library/routines/${id}`);
+  await page.route('**/media/videos/**', (route) => route.abort(), { times: 1 });
+
+  await clickButton(page, 'Play video: Squat');
+  await clickButton(page, 'Retry');
+
+  await expectVideoToPlay(page);
+});
+
 test('a video that a coach uploads plays for a member', async ({ page, club }) => {
   await openAs(page, await club.addUser({ role: 'coach' }), LIBRARY_PATH);
   await openTab(page, 'Mobility');

@@ -75,6 +75,7 @@ export function LibraryScreen(): ReactNode {
   const category =
     CATEGORY_OPTIONS.find(({ value }) => value === params?.category)?.value ?? 'strength';
   const items = query.data ? listItems(query.data, category) : [];
+  const canAddStarterSet = permissions.coach && query.data?.hasStarterSet === false;
   const currentItems = items.filter(({ isArchived }) => !isArchived);
   // A member reaches an archived routine only through the plan that uses it.
   const archivedItems =
@@ -93,10 +94,10 @@ export function LibraryScreen(): ReactNode {
       footer={permissions.coach && <NewItemButton category={category} />}
     >
       {currentItems.map(renderCard)}
-      {query.data && currentItems.length === 0 && (
+      {query.data && currentItems.length === 0 && !canAddStarterSet && (
         <EmptyState icon={CATEGORY_ICONS[category]} message={EMPTY_MESSAGES[category]} />
       )}
-      {permissions.coach && query.data?.hasStarterSet === false && <StarterSetOffer />}
+      {canAddStarterSet && <StarterSetOffer />}
       {archivedItems.length > 0 && (
         <Section title="Archived">{archivedItems.map(renderCard)}</Section>
       )}

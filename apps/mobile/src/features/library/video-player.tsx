@@ -1,7 +1,7 @@
 /** The lazy chunk that holds expo-video. */
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 interface VideoPlayerProps {
   url: string;
@@ -34,15 +34,22 @@ export default function VideoPlayer({ url, onError }: VideoPlayerProps): ReactNo
     return () => subscription.remove();
   }, [player]);
 
+  // Suspense builds views well before it mounts them. A browser would start loading in between, and
+  // the player would miss an early error, so the video view waits for its container.
+  const [container, setContainer] = useState<View | null>(null);
   return (
-    <VideoView
-      player={player}
-      contentFit="contain"
-      playsInline
-      fullscreenOptions={{ enable: true }}
-      style={styles.video}
-    />
+    <View ref={setContainer} style={styles.fill}>
+      {container && (
+        <VideoView
+          player={player}
+          contentFit="contain"
+          playsInline
+          fullscreenOptions={{ enable: true }}
+          style={styles.fill}
+        />
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ video: { width: '100%', height: '100%' } });
+const styles = StyleSheet.create({ fill: { width: '100%', height: '100%' } });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PlannedPractice, Workout } from '@runclub/contract/features/workouts';
+import { PROGRAM_LABELS } from '@runclub/domain/practice';
 import { formatCount } from '@runclub/domain/text';
 import { SAMPLE_FIVE_K_SEC } from '@runclub/domain/workout';
 import Copy from 'lucide-react-native/icons/copy';
@@ -66,7 +67,9 @@ export function PlannedWorkoutCard({ workout, practices }: PlannedWorkoutCardPro
       </Touchable>
       <Row gap="none" style={styles.actions}>
         <Row fill wrap gap="xs">
-          {practices.length === 0 && <Badge label="For everyone" />}
+          {practices.length === 0 && (
+            <Badge label={workout.program ? PROGRAM_LABELS[workout.program] : 'For everyone'} />
+          )}
           {practices.map((practice) => (
             <Badge key={practice.id} tone="accent" label={practice.title} />
           ))}

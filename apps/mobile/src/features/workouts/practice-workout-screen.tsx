@@ -16,7 +16,7 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { SelectionMark } from './selection-mark';
+import { SelectionMark } from '../../ui/selection-mark';
 import { useWeekParam, WeekSwitcher } from './week-switcher';
 import { formatMainSet, formatPracticeStart } from './workout-text';
 
@@ -40,7 +40,6 @@ function CurrentWorkout({ workout, onRemove }: CurrentWorkoutProps): ReactNode {
   return (
     <ListCard>
       <ListRow
-        icon={Activity}
         title={workout?.title ?? 'No workout yet'}
         subtitle={workout ? formatMainSet(workout.steps) : 'Choose one below, or build one'}
         trailing={actions}

@@ -11,7 +11,7 @@ import { ListRow } from '../../ui/list-row';
 import type { Option } from '../../ui/option';
 import { QueryStatus } from '../../ui/query-status';
 import { Section } from '../../ui/section';
-import { SelectionMark } from './selection-mark';
+import { SelectionMark } from '../../ui/selection-mark';
 import { WeekSwitcher } from './week-switcher';
 import { formatPracticeStart } from './workout-text';
 

@@ -1,8 +1,9 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { Icon } from '../../ui/icon';
+import { Icon } from './icon';
 
+/** Ends a ListRow that is a radio or a checkbox. */
 export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactNode {
   return (
     <Icon
