@@ -62,10 +62,10 @@ test('the end of the attended practices loads the next page', async () => {
   const backend = createMemoryBackend();
   const [practice] = backend.store.practices;
   const pages = [
-    { practices: [practice], nextOffset: 1 },
-    { practices: [{ ...practice, id: createId(690), title: 'Hill clinic' }], nextOffset: null },
+    { practices: [practice], nextCursor: '1' },
+    { practices: [{ ...practice, id: createId(690), title: 'Hill clinic' }], nextCursor: null },
   ];
-  backend.functions.listAttendedPractices = ({ offset }) => pages[offset];
+  backend.functions.listAttendedPractices = ({ cursor }) => pages[Number(cursor ?? 0)];
   renderApp({ path: `athletes/${ATHLETE_ID}/practices`, backend });
 
   fireEvent(await screen.findByText('Track night'), 'endReached');

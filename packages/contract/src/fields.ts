@@ -30,6 +30,11 @@ export function id(): StringSchema<string> {
   return checkedString((value) => UUID_PATTERN.test(value), 'This is not a valid id');
 }
 
+/** The previous page's `nextCursor`, which is a decimal integer. Omitted for the first page. */
+export function pageCursor(): StringSchema {
+  return checkedString((value) => /^\d{1,15}$/.test(value), 'This is not a cursor').optional();
+}
+
 export function calendarDate(): StringSchema<string> {
   return checkedString(isCalendarDate, 'Choose a date');
 }

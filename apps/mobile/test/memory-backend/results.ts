@@ -40,7 +40,7 @@ export function createResultFunctions(store: Store): MemoryFunctions {
       attendedCount: store.practices.length,
       recentPractices: store.practices,
     }),
-    listAttendedPractices: () => ({ practices: store.practices, nextOffset: null }),
+    listAttendedPractices: () => ({ practices: store.practices, nextCursor: null }),
     getTimeTrial: () => ({ results: [...timeTrialResults.values()] }),
     saveTimeTrial({ practiceId, distance, entries }) {
       const { date } = findPractice(store, practiceId);

@@ -92,10 +92,10 @@ describe('attendance', () => {
     for (let day = 0; day < 31; day++) await addBooking(club, user, addDays('2027-01-01', day));
     const { athleteId } = user;
 
-    const { nextOffset } = await user.call('listAttendedPractices', { athleteId });
-    const lastPage = await user.call('listAttendedPractices', { athleteId, offset: nextOffset });
+    const { nextCursor } = await user.call('listAttendedPractices', { athleteId });
+    const lastPage = await user.call('listAttendedPractices', { athleteId, cursor: nextCursor });
 
-    expect(lastPage).toMatchObject({ practices: [{ date: '2027-01-01' }], nextOffset: null });
+    expect(lastPage).toMatchObject({ practices: [{ date: '2027-01-01' }], nextCursor: null });
   });
 });
 

@@ -5,7 +5,7 @@ import { MAX_MEMBER_NAME_LENGTH } from '@runclub/domain/roster/roster';
 import { boolean, object, ref } from 'yup';
 import { declareOutput, type FeatureContract, NO_OUTPUT } from '../define';
 import type { ExportedFile } from '../exported-file';
-import { calendarDate, checkedString, choice, email, id, singleLine } from '../fields';
+import { calendarDate, choice, email, id, pageCursor, singleLine } from '../fields';
 import type { MembershipSummary } from './accounts';
 
 export interface MemberSummary {
@@ -117,7 +117,7 @@ export const membersContract = {
   listAdminLog: {
     access: 'admin',
     input: object({
-      cursor: checkedString((value) => /^\d{1,15}$/.test(value), 'This is not a cursor').optional(),
+      cursor: pageCursor(),
     }),
     output: declareOutput<{ entries: AdminLogItem[]; nextCursor: string | null }>(),
   },

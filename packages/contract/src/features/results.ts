@@ -4,7 +4,7 @@ import { checkPaceTime, checkResult } from '@runclub/domain/race-time';
 import type { DatedRaceTime, ResultSource } from '@runclub/domain/records';
 import { array, boolean, number, object, type TestFunction } from 'yup';
 import { declareOutput, type FeatureContract, NO_OUTPUT } from '../define';
-import { calendarDate, choice, id, integer } from '../fields';
+import { calendarDate, choice, id, integer, pageCursor } from '../fields';
 import type { Athlete } from './accounts';
 
 export interface RaceResult extends DatedRaceTime {
@@ -108,8 +108,8 @@ export const resultsContract = {
   },
   listAttendedPractices: {
     access: 'account',
-    input: object({ athleteId: id(), offset: integer(0, 100_000).optional() }),
-    output: declareOutput<{ practices: AttendedPractice[]; nextOffset: number | null }>(),
+    input: object({ athleteId: id(), cursor: pageCursor() }),
+    output: declareOutput<{ practices: AttendedPractice[]; nextCursor: string | null }>(),
   },
   getTimeTrial: {
     access: 'coach',

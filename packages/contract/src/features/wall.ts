@@ -3,7 +3,7 @@ import { MAX_POST_PHOTOS } from '@runclub/domain/wall';
 import { array, object } from 'yup';
 import { type Content, contentFields } from '../content';
 import { declareOutput, type FeatureContract } from '../define';
-import { checkedString, id, text } from '../fields';
+import { id, pageCursor, text } from '../fields';
 
 /** Takes a multipart `file` and answers with a Photo. Photos are served beneath the same path. */
 export const PHOTOS_PATH = '/media/photos';
@@ -27,11 +27,11 @@ export interface FeedPost extends Post {
 }
 
 export const wallContract = {
-  /** Newest first. `cursor` is the previous page's `nextCursor`. */
+  /** Newest first. */
   wall: {
     access: 'readWall',
     input: object({
-      cursor: checkedString((value) => /^\d{1,15}$/.test(value), 'This is not a cursor').optional(),
+      cursor: pageCursor(),
     }),
     output: declareOutput<{ posts: FeedPost[]; nextCursor: string | null }>(),
   },

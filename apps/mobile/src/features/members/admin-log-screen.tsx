@@ -1,11 +1,9 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { AdminLogItem } from '@runclub/contract/features/members';
 import { formatDate } from '@runclub/domain/date-format';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
-import { getQueryKey } from '../../backend/query-options';
-import { useApi } from '../../backend/session';
+import { useBackendPages } from '../../backend/use-backend-pages';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
@@ -34,14 +32,7 @@ function LogRow({ entry }: { entry: AdminLogItem }): ReactNode {
 
 export function AdminLogScreen(): ReactNode {
   const navigation = useNavigation();
-  const api = useApi();
-  const query = useInfiniteQuery({
-    queryKey: getQueryKey('listAdminLog', {}),
-    queryFn: ({ pageParam }) => api.call('listAdminLog', { cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    subscribed: useIsFocused(),
-  });
+  const { query, loadNextPage } = useBackendPages('listAdminLog', {});
   const entries = query.data?.pages.flatMap((page) => page.entries) ?? [];
   const dates = [...new Set(entries.map((entry) => entry.date))];
 
@@ -65,7 +56,7 @@ export function AdminLogScreen(): ReactNode {
         <Button
           label="Show older changes"
           isBusy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
+          onPress={loadNextPage}
         />
       )}
       {query.data && entries.length === 0 && (

@@ -1,9 +1,7 @@
-import { type StaticScreenProps, useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { type StaticScreenProps } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
-import { getQueryKey } from '../../backend/query-options';
-import { useApi } from '../../backend/session';
+import { useBackendPages } from '../../backend/use-backend-pages';
 import { EmptyState } from '../../ui/empty-state';
 import { ListScreen } from '../../ui/list-screen';
 import { AttendedPracticeRow } from './attended-practice-row';
@@ -12,19 +10,8 @@ export function AttendedPracticesScreen({
   route,
 }: StaticScreenProps<{ athleteId: string }>): ReactNode {
   const { athleteId } = route.params;
-  const api = useApi();
-  const query = useInfiniteQuery({
-    queryKey: getQueryKey('listAttendedPractices', { athleteId }),
-    queryFn: ({ pageParam }) => api.call('listAttendedPractices', { athleteId, offset: pageParam }),
-    initialPageParam: 0,
-    getNextPageParam: (page) => page.nextOffset,
-    subscribed: useIsFocused(),
-  });
+  const { query, loadNextPage } = useBackendPages('listAttendedPractices', { athleteId });
   const practices = query.data?.pages.flatMap((page) => page.practices);
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
 
   return (
     <ListScreen

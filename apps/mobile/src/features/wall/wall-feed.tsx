@@ -1,11 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { getQueryKey } from '../../backend/query-options';
-import { useAccount, useApi } from '../../backend/session';
+import { useAccount } from '../../backend/session';
+import { useBackendPages } from '../../backend/use-backend-pages';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
@@ -17,28 +16,14 @@ import { SuspendedBanner } from '../moderation/suspended-banner';
 import { CommentPreview } from './comment-preview';
 import { PostCard } from './post-card';
 
-const REFRESH_INTERVAL_MS = 60_000;
+const POLL_INTERVAL_MS = 60_000;
 
 export function WallFeed(): ReactNode {
   const navigation = useNavigation();
-  const api = useApi();
   const { permissions } = useAccount();
   const openMenu = useContentMenu('post');
-  const query = useInfiniteQuery({
-    queryKey: getQueryKey('wall', {}),
-    queryFn: ({ pageParam }) => api.call('wall', { cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    subscribed: useIsFocused(),
-    // A refetch requests every loaded page, so the timer stops once the user has paged.
-    refetchInterval: ({ state }) => (state.data?.pages[1] ? false : REFRESH_INTERVAL_MS),
-  });
+  const { query, loadNextPage } = useBackendPages('wall', {}, { pollIntervalMs: POLL_INTERVAL_MS });
   const posts = query.data?.pages.flatMap((page) => page.posts);
-
-  function loadNextPage(): void {
-    // fetchNextPage would cancel a refetch, which may be removing a blocked author's posts.
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
 
   const nextPageStatus = query.isFetchNextPageError ? (
     <LoadError error={query.error} onRetry={loadNextPage} />

@@ -7,10 +7,12 @@ const PAGE_SIZE = 30;
 
 export async function listAttendedPractices(
   context: CallerContext,
-  { athleteId, offset = 0 }: Input<'listAttendedPractices'>,
+  { athleteId, cursor }: Input<'listAttendedPractices'>,
 ): Promise<Output<'listAttendedPractices'>> {
   const athlete = await loadVisibleAthlete(context, athleteId);
+  const offset = Number(cursor ?? 0);
   const page = { offset, limit: PAGE_SIZE };
   const practices = await selectAttendedPractices(context, athlete.id, page).execute();
-  return { practices, nextOffset: practices.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
+  const nextCursor = practices.length === PAGE_SIZE ? String(offset + PAGE_SIZE) : null;
+  return { practices, nextCursor };
 }

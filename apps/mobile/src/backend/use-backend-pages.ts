@@ -1,0 +1,48 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { FunctionName, Input, Output } from '@runclub/contract';
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { getQueryKey } from './query-options';
+import { useApi } from './session';
+
+type PagedFunctionName = {
+  [Name in FunctionName]: Output<Name> extends { nextCursor: string | null } ? Name : never;
+}[FunctionName];
+
+interface BackendPages<Page> {
+  query: UseInfiniteQueryResult<InfiniteData<Page>>;
+  /** Does nothing on the last page or during a fetch, so it suits a list's `onEndReached`. */
+  loadNextPage: () => void;
+}
+
+interface BackendPagesOptions {
+  /** Polls until a second page is loaded, because a refetch requests every loaded page. */
+  pollIntervalMs?: number;
+}
+
+/** Reads a function that takes the previous page's `nextCursor` as its `cursor`. */
+export function useBackendPages<Name extends PagedFunctionName>(
+  name: Name,
+  input: Input<Name>,
+  { pollIntervalMs }: BackendPagesOptions = {},
+): BackendPages<Output<Name>> {
+  const api = useApi();
+  const query = useInfiniteQuery({
+    queryKey: getQueryKey(name, input),
+    queryFn: ({ pageParam }) => api.call(name, { ...input, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page: Output<PagedFunctionName>) => page.nextCursor,
+    subscribed: useIsFocused(),
+    refetchInterval: ({ state }) => (state.data?.pages[1] ? false : pollIntervalMs),
+  });
+
+  function loadNextPage(): void {
+    // fetchNextPage would cancel a running refetch, and so keep stale pages.
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return { query, loadNextPage };
+}
