@@ -8,8 +8,6 @@ export interface ReceivedMail extends ParsedMail {
   recipients: string[];
 }
 
-export type TestSmtpServer = Awaited<ReturnType<typeof startSmtpServer>>;
-
 /** A real SMTP server on loopback. It offers STARTTLS with a self-signed certificate. */
 export async function startSmtpServer(options: SMTPServerOptions = {}) {
   const mails: ReceivedMail[] = [];
