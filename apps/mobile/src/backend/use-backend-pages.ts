@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { FunctionName, Input, Output } from '@runclub/contract';
 import {
   type InfiniteData,
+  keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
@@ -21,13 +22,15 @@ interface BackendPages<Page> {
 interface BackendPagesOptions {
   /** Polls until a second page is loaded, because a refetch requests every loaded page. */
   pollIntervalMs?: number;
+  /** Keeps the previous input's pages on screen while those of a new input load. */
+  keepsPreviousPages?: boolean;
 }
 
 /** Reads a function that takes the previous page's `nextCursor` as its `cursor`. */
 export function useBackendPages<Name extends PagedFunctionName>(
   name: Name,
   input: Input<Name>,
-  { pollIntervalMs }: BackendPagesOptions = {},
+  { pollIntervalMs, keepsPreviousPages }: BackendPagesOptions = {},
 ): BackendPages<Output<Name>> {
   const api = useApi();
   const query = useInfiniteQuery({
@@ -35,6 +38,7 @@ export function useBackendPages<Name extends PagedFunctionName>(
     queryFn: ({ pageParam }) => api.call(name, { ...input, cursor: pageParam }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page: Output<PagedFunctionName>) => page.nextCursor,
+    placeholderData: keepsPreviousPages ? keepPreviousData : undefined,
     subscribed: useIsFocused(),
     refetchInterval: ({ state }) => (state.data?.pages[1] ? false : pollIntervalMs),
   });
