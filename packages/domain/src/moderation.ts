@@ -16,14 +16,14 @@ interface User {
 export function getVisibilityAfterReview(
   current: Visibility,
   decision: ReviewDecision,
-): Visibility {
+): 'visible' | 'hidden' {
   if (decision === 'hide') return 'hidden';
   // A dismissal sent from a stale queue must not undo another coach's decision to hide.
   return decision === 'dismiss' && current === 'hidden' ? 'hidden' : 'visible';
 }
 
-/** Whether `moderator` may dismiss reports on, or restore, the content of `authorId`. */
-export function canClearContent(moderator: User, authorId: string): boolean {
+/** A review closes the reports, so only an admin may review their own content. */
+export function canReviewContent(moderator: User, authorId: string): boolean {
   return moderator.id !== authorId || moderator.role === 'admin';
 }
 

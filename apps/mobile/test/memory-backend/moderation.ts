@@ -19,7 +19,7 @@ export function createModerationFunctions(store: Store): MemoryFunctions {
         practiceTitle: store.practices[0].title,
         isAuthorSuspended: suspensionReasons.has(content.author.id),
         canSuspend: !suspensionReasons.has(content.author.id),
-        canClear: true,
+        canReview: true,
       }));
   }
 

@@ -151,12 +151,6 @@ describe('the queue', () => {
     for (const user of reporters) await user.call('deleteAccount');
     expect(await listQueueItems(coach)).toMatchObject([{ visibility: 'underReview', reasons: [] }]);
   });
-
-  test('drops a post that its author deletes', async ({ club }) => {
-    const { author, coach, target } = await arrangePost(club, 1);
-    await author.call('deleteContent', target);
-    expect(await coach.call('getModerationQueue')).toEqual({ items: [], openCount: 0 });
-  });
 });
 
 describe('a review', () => {
@@ -199,14 +193,17 @@ describe('a review', () => {
     expect(await listWallTexts(reader)).toEqual(['Buy now']);
   });
 
-  test('a coach cannot dismiss reports on their own post', async ({ club }) => {
-    const coach = await club.addUser({ role: 'coach' });
-    const target = await addPost(coach);
-    await addReports(club, target, 1);
-    await expect(
-      coach.call('reviewContent', { ...target, decision: 'dismiss' }),
-    ).rejects.toMatchObject({ code: 'ownContent' });
-  });
+  test.for(['hide', 'dismiss'] as const)(
+    'a coach cannot %s their own post',
+    async (decision, { club }) => {
+      const coach = await club.addUser({ role: 'coach' });
+      const target = await addPost(coach);
+      await addReports(club, target, 1);
+      await expect(coach.call('reviewContent', { ...target, decision })).rejects.toMatchObject({
+        code: 'ownContent',
+      });
+    },
+  );
 });
 
 describe.for(['reader', 'author'] as const)('a block by the %s', (blockerName) => {

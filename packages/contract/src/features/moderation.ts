@@ -19,8 +19,7 @@ export interface ModerationItem extends Post {
   practiceTitle: string | null;
   /** One for each open report. */
   reasons: string[];
-  /** Whether the caller may dismiss the reports or restore the content. */
-  canClear: boolean;
+  canReview: boolean;
   canSuspend: boolean;
 }
 
@@ -35,7 +34,7 @@ const targetFields = { targetType: choice(CONTENT_TYPES), targetId: id() };
 const userKey = object({ userId: id() });
 
 export const moderationContract = {
-  /** Deletes the caller's own post, comment or message. */
+  /** Deletes the caller's own post, comment or message. Open reports on it stay in the queue. */
   deleteContent: {
     access: 'account',
     input: object(targetFields),

@@ -12,7 +12,7 @@ const NOTES = {
 
 /** Tells an author that others do not see their content. */
 export function VisibilityNote({ visibility }: { visibility: Visibility }): ReactNode {
-  if (visibility === 'visible') return null;
+  if (visibility === 'visible' || visibility === 'deleted') return null;
   return (
     <Row>
       <Icon source={EyeOff} color="warning" size={16} />

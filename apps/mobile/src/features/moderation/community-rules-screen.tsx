@@ -37,7 +37,7 @@ const RULES = [
     icon: Flag,
     title: 'Report what crosses the line',
     subtitle:
-      'Use the menu on any post, comment or message. The author never learns who reported. Coaches can hide it and suspend the account.',
+      'Use the menu on any post, comment or message. The author never learns who reported. Coaches see it even if it is then deleted, and can hide it or suspend the account.',
   },
 ];
 

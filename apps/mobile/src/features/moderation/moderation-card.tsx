@@ -48,6 +48,7 @@ export function ModerationCard({
         {item.visibility === 'underReview' && (
           <Badge tone="warning" label="Hidden until reviewed" />
         )}
+        {item.visibility === 'deleted' && <Badge tone="warning" label="Deleted by the author" />}
         {item.isAuthorSuspended && <Badge tone="danger" label="Author suspended" />}
       </Row>
       <Byline content={{ ...item, author: { ...author, name: rosterName } }} />

@@ -24,9 +24,11 @@ export function ModerationQueue(): ReactNode {
       {items.map((item) => (
         <ModerationCard key={item.id} item={item}>
           <Row align="flex-start">
-            <Column fill>
-              <ReviewButton item={item} decision="hide" />
-            </Column>
+            {item.visibility !== 'deleted' && (
+              <Column fill>
+                <ReviewButton item={item} decision="hide" />
+              </Column>
+            )}
             <Column fill>
               <ReviewButton item={item} decision="dismiss" />
             </Column>

@@ -11,7 +11,8 @@ export function ModerationScreen({
   route,
 }: StaticScreenProps<{ view?: keyof typeof VIEW_LABELS } | undefined>): ReactNode {
   const requestedView = route.params?.view;
-  const view = requestedView && requestedView in VIEW_LABELS ? requestedView : 'queue';
+  const view =
+    requestedView === 'hidden' || requestedView === 'suspended' ? requestedView : 'queue';
   return (
     <>
       <ViewSwitcher labels={VIEW_LABELS} view={view} />

@@ -18,13 +18,12 @@ interface ReviewButtonProps {
 export function ReviewButton({ item, decision }: ReviewButtonProps): ReactNode {
   const { label, successMessage } = DECISION_TEXTS[decision];
   const review = useBackendMutation('reviewContent', { successMessage });
-  const isAllowed = decision === 'hide' || item.canClear;
   return (
     <Button
       label={label}
       variant={decision === 'hide' ? 'danger' : 'secondary'}
       isBusy={review.isPending}
-      disabledReason={isAllowed ? undefined : 'Needs another coach'}
+      disabledReason={item.canReview ? undefined : 'Needs another coach'}
       onPress={() => review.mutate({ targetType: item.type, targetId: item.id, decision })}
     />
   );

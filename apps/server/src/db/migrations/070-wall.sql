@@ -1,5 +1,5 @@
 create domain content_visibility as text default 'visible'
-  check (value in ('visible', 'underReview', 'hidden'));
+  check (value in ('visible', 'underReview', 'hidden', 'deleted'));
 
 create table posts (
   id uuid primary key default gen_random_uuid(),

@@ -1,10 +1,9 @@
-import type { Visibility } from '@runclub/domain/content';
 import type { Context } from '../../context';
 import { queueNotice } from '../notices/queue-notice';
 import { CONTENT_TABLES, getContentPath } from './content';
 import type { LockedContent } from './store';
 
-const AUTHOR_NOTICES: Record<Visibility, { outcome: string; body: string }> = {
+const AUTHOR_NOTICES = {
   underReview: { outcome: 'awaits review', body: 'It is hidden until a coach has looked at it.' },
   hidden: { outcome: 'was hidden', body: 'A coach found that it breaks the community rules.' },
   visible: { outcome: 'is visible again', body: 'A coach has reviewed it.' },
@@ -14,7 +13,7 @@ const AUTHOR_NOTICES: Record<Visibility, { outcome: string; body: string }> = {
 export async function changeVisibility(
   transaction: Context,
   content: LockedContent,
-  visibility: Visibility,
+  visibility: keyof typeof AUTHOR_NOTICES,
 ): Promise<void> {
   if (content.visibility === visibility) return;
   await transaction.db

@@ -3,7 +3,7 @@ import type { Handlers } from '../../http/handler';
 import type { Job } from '../../jobs/job';
 import { autoHideJob } from './auto-hide';
 import { blockUser, listBlockedUsers, unblockUser } from './blocks';
-import { deleteContent } from './delete-content';
+import { deleteContent, purgeDeletedContentJob } from './delete-content';
 import { getModerationQueue, listHiddenContent } from './queue';
 import { reportContent } from './report-content';
 import { reviewContent } from './review-content';
@@ -23,4 +23,4 @@ export const moderationHandlers: Handlers<typeof moderationContract> = {
   listSuspensions,
 };
 
-export const moderationJobs: Job<unknown>[] = [autoHideJob];
+export const moderationJobs: Job<unknown>[] = [autoHideJob, purgeDeletedContentJob];

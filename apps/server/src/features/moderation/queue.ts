@@ -1,7 +1,7 @@
 /** Moderation is club business, so these lists ignore blocks. */
 import type { Output } from '@runclub/contract';
 import type { ModerationItem } from '@runclub/contract/features/moderation';
-import { canClearContent, checkSuspensionChange } from '@runclub/domain/moderation';
+import { canReviewContent, checkSuspensionChange } from '@runclub/domain/moderation';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import { collectStrings, matchAny } from '../../db/expressions';
@@ -47,7 +47,7 @@ async function listItems(context: CallerContext, contentIds: string[]): Promise<
   return rows.map(({ content, photos, role, ...row }) => ({
     ...row,
     ...buildPost(context, { content, photos }),
-    canClear: canClearContent(caller, content.author.id),
+    canReview: canReviewContent(caller, content.author.id),
     canSuspend:
       !row.isAuthorSuspended && !checkSuspensionChange(caller, { id: content.author.id, role }),
   }));

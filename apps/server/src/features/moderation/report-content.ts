@@ -36,7 +36,7 @@ export async function reportContent(context: CallerContext, input: Input<'report
       const message = `You can’t report your own ${content.type}, but you can delete it`;
       throw new Refusal({ code: 'ownContent', message });
     }
-    if (content.visibility === 'hidden') return;
+    if (content.visibility === 'hidden' || content.visibility === 'deleted') return;
 
     const report = await db
       .insertInto('content_reports')

@@ -1,5 +1,5 @@
 import type { Input } from '@runclub/contract';
-import { canClearContent, getVisibilityAfterReview } from '@runclub/domain/moderation';
+import { canReviewContent, getVisibilityAfterReview } from '@runclub/domain/moderation';
 import { type CallerContext, runInTransaction } from '../../context';
 import { NotFound, Refusal } from '../../http/refusal';
 import { markGatheredNoticeRead } from '../notices/mark-notices-read';
@@ -14,7 +14,7 @@ export async function reviewContent(
   await runInTransaction(context, async (transaction) => {
     const content = await lockContent(transaction.db, target);
     if (!content) throw new NotFound(target.targetType);
-    if (decision !== 'hide' && !canClearContent(transaction.caller, content.authorId)) {
+    if (!canReviewContent(transaction.caller, content.authorId)) {
       const message = `Another coach has to review your own ${content.type}`;
       throw new Refusal({ code: 'ownContent', message });
     }
@@ -25,8 +25,10 @@ export async function reviewContent(
       .where('target_id', '=', content.id)
       .where('status', '=', 'open')
       .execute();
-    const visibility = getVisibilityAfterReview(content.visibility, decision);
-    await changeVisibility(transaction, content, visibility);
+    if (content.visibility !== 'deleted') {
+      const visibility = getVisibilityAfterReview(content.visibility, decision);
+      await changeVisibility(transaction, content, visibility);
+    }
     await markGatheredNoticeRead(transaction, REPORT_NOTICE_KEY);
   });
 }

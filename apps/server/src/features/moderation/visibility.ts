@@ -14,5 +14,6 @@ export function isVisibleTo(table: ContentTable, viewerId: string): RawBuilder<b
   const row = sql.table(table);
   return sql`(
     (${row}.visibility = 'visible' or ${row}.author_id = ${viewerId})
+    and ${row}.visibility <> 'deleted'
     and ${hasNoBlockWith(`${table}.author_id`, viewerId)})`;
 }
