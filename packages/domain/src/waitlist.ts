@@ -20,9 +20,9 @@ type WaitlistRefusal = RefusalReason<(typeof WAITLIST_REFUSAL_CODES)[number]>;
 
 export interface WaitlistCandidate extends BookingCandidate {
   /** The user on whose behalf a promotion books. */
-  joinedBy: string;
-  /** False once that user is suspended or no longer the child's guardian. */
-  isAuthorized: boolean;
+  bookedBy: string;
+  /** Whether that user is suspended. */
+  isSuspended: boolean;
 }
 
 export interface Promotion {
@@ -53,10 +53,10 @@ export function decidePromotion(
   practice: Pick<BookablePractice, 'program' | 'date'>,
   candidate: WaitlistCandidate,
 ): Promotion | null {
-  const { athleteId, joinedBy, isAuthorized } = candidate;
+  const { athleteId, bookedBy, isSuspended } = candidate;
   const decision = decideEligibility(practice, candidate);
-  if (decision.refusal || !isAuthorized) return null;
-  return { athleteId, bookedBy: joinedBy, trialId: decision.trialId };
+  if (decision.refusal || isSuspended) return null;
+  return { athleteId, bookedBy, trialId: decision.trialId };
 }
 
 /** The first eligible candidates of `queue`, one for each open spot. */

@@ -128,6 +128,25 @@ describe('a spot that opens', () => {
     expect(await listNotices(parent)).toMatchObject(expected);
     expect(await listNotices(secondGuardian)).toMatchObject(expected);
   });
+
+  test.for(['deleteAccount', 'withdrawConsent'] as const)(
+    'goes to a child after %s by the guardian who joined',
+    async (functionName, { club }) => {
+      const practiceId = await club.addPractice({ program: 'youth', capacity: 1 });
+      const otherParent = await club.addUser();
+      const holderId = await club.addChild(otherParent);
+      await bookPractice(otherParent, practiceId, holderId);
+      const parent = await club.addUser();
+      const athleteId = await club.addChild(parent);
+      const secondGuardian = await addSecondGuardian(club, athleteId);
+      await joinWaitlist(secondGuardian, practiceId, athleteId);
+      await secondGuardian.call(functionName, { athleteId });
+
+      await cancelBooking(otherParent, practiceId, holderId);
+
+      expect(await listStates([parent], practiceId)).toEqual(['booked']);
+    },
+  );
 });
 
 describe('a spot that opens within 12 hours of the start', () => {

@@ -42,6 +42,12 @@ export async function listWaitingAthleteIds(
   return entries.map((entry) => entry.athlete_id);
 }
 
+/** The adult, or the guardian who joined, or the child's other guardian once that one has left. */
+const BOOKING_USER_ID = sql<string>`coalesce(athletes.member_id, (
+  select guardian_id from guardianships where athlete_id = athletes.id
+  order by guardian_id is distinct from waitlist_entries.joined_by, is_primary desc
+  limit 1))`;
+
 /** In the order of joining. */
 export function listWaitlistCandidates(
   db: Database,
@@ -50,17 +56,15 @@ export function listWaitlistCandidates(
   return db
     .selectFrom('waitlist_entries')
     .innerJoin('athletes', 'athletes.id', 'waitlist_entries.athlete_id')
-    .innerJoin('users', 'users.id', 'waitlist_entries.joined_by')
+    .innerJoin('users', (join) => join.on('users.id', '=', BOOKING_USER_ID))
     .select([
       'athletes.id as athleteId',
       'athletes.kind',
       'athletes.name',
-      'users.id as joinedBy',
+      'users.id as bookedBy',
       hasCurrentConsent(sql.ref('users.id')).as('hasCurrentConsent'),
       selectCoveringMemberships().as('memberships'),
-      sql<boolean>`users.suspension_reason is null and (athletes.kind = 'self' or exists (
-        select from guardianships where athlete_id = athletes.id and guardian_id = users.id
-      ))`.as('isAuthorized'),
+      sql<boolean>`users.suspension_reason is not null`.as('isSuspended'),
     ])
     .where('waitlist_entries.practice_id', '=', practiceId)
     .where(IS_WAITING)

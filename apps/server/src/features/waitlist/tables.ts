@@ -5,7 +5,7 @@ export interface WaitlistTables {
     practice_id: string;
     athlete_id: string;
     sequence: GeneratedAlways<number>;
-    joined_by: string;
+    joined_by: string | null;
     is_notified: Generated<boolean>;
   };
 }
