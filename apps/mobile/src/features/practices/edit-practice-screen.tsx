@@ -3,6 +3,7 @@ import type { PracticeDetail, SeriesScope } from '@runclub/contract/features/pra
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useBackendQuery } from '../../backend/use-backend-query';
+import { useQuerySnapshot } from '../../backend/use-query-snapshot';
 import { ChoiceField } from '../../forms/fields';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { Button } from '../../ui/button';
@@ -59,6 +60,7 @@ function EditPracticeForm({ practice }: { practice: PracticeDetail }): ReactNode
 export function EditPracticeScreen({
   route,
 }: StaticScreenProps<{ practiceId: string }>): ReactNode {
-  const query = useBackendQuery('getPractice', { practiceId: route.params.practiceId });
+  const { practiceId } = route.params;
+  const query = useQuerySnapshot(useBackendQuery('getPractice', { practiceId }));
   return query.data ? <EditPracticeForm practice={query.data} /> : <Screen query={query} />;
 }
