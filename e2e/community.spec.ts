@@ -96,7 +96,7 @@ test('two browsers hold a conversation', async ({ page, otherPage, club }) => {
   await expect(getMessage(page, 'Anyone driving?')).toBeVisible();
 
   await openAs(otherPage, users[1]);
-  await clickButton(otherPage, /Community.*1 unread/);
+  await clickButton(otherPage, /Chats.*1 unread/);
   await clickButton(otherPage, /Track night.*Anyone driving/);
   await sendMessage(otherPage, 'Two seats free');
   await expect(getMessage(page, 'Two seats free')).toBeVisible();

@@ -6,42 +6,25 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../backend/session';
-import { Badge } from '../../ui/badge';
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { MembershipRow } from '../billing/membership-row';
 
-export function HomeLinks({ unreadChats }: { unreadChats: number }): ReactNode {
+export function HomeLinks(): ReactNode {
   const navigation = useNavigation();
   const { club, permissions } = useAccount();
-  const hasUnreadChats = unreadChats > 0;
 
   function openTraining(view: 'workouts' | 'library'): void {
     navigation.navigate('Tabs', { screen: 'Training', params: { view } });
   }
 
-  function openCommunity(): void {
-    navigation.navigate('Tabs', {
-      screen: 'Community',
-      params: { view: hasUnreadChats ? 'chats' : 'wall' },
-    });
+  function openWall(): void {
+    navigation.navigate('Tabs', { screen: 'Community', params: { view: 'wall' } });
   }
 
   return (
     <Section title={club.name}>
       <ListCard>
-        <MembershipRow />
-        {permissions.readWall && (
-          <ListRow
-            icon={MessagesSquare}
-            title="Community"
-            trailing={
-              hasUnreadChats ? <Badge tone="accent" label={`${unreadChats} unread`} /> : undefined
-            }
-            onPress={openCommunity}
-          />
-        )}
         <ListRow
           icon={CalendarDays}
           title="Schedule"
@@ -52,6 +35,9 @@ export function HomeLinks({ unreadChats }: { unreadChats: number }): ReactNode {
         )}
         {permissions.train && (
           <ListRow icon={Dumbbell} title="Library" onPress={() => openTraining('library')} />
+        )}
+        {permissions.readWall && (
+          <ListRow icon={MessagesSquare} title="Community" onPress={openWall} />
         )}
         <ListRow
           icon={UserRound}

@@ -11,11 +11,12 @@ import { MembershipBanner } from '../billing/membership-banner';
 import { FamilyPrompts } from '../families/family-prompts';
 import { NextPlanSession } from '../library/next-plan-session';
 import { SetupChecklist } from '../members/setup-checklist';
-import { Announcements } from '../notices/announcements';
+import { AnnouncementDigest } from '../notices/announcements';
 import { PracticeRow } from '../practices/practice-row';
 import { PersonalWorkout } from '../workouts/personal-workout';
 import { HomeLinks } from './home-links';
 import { NextPracticeCard } from './next-practice-card';
+import { StatusLinks } from './status-links';
 
 /** Keeps the schedule and this week's workouts on the device, whether or not their tabs are opened. */
 function usePrefetchedTabs(): void {
@@ -37,7 +38,8 @@ export function HomeScreen(): ReactNode {
   const [nextPractice, ...laterPractices] = home?.bookedPractices ?? [];
 
   return (
-    <Screen query={query} skeletonHeights={[190, 300]}>
+    <Screen query={query} skeletonHeights={[48, 160, 300]}>
+      {home && <StatusLinks unreadChats={home.unreadChats} />}
       {suspensionReason !== null && (
         <Banner
           tone="danger"
@@ -48,7 +50,7 @@ export function HomeScreen(): ReactNode {
       {permissions.admin && <SetupChecklist />}
       <FamilyPrompts />
       {home && <NextPracticeCard practice={nextPractice} />}
-      <Announcements />
+      <AnnouncementDigest />
       {home?.todaysWorkout && (
         <Section title="Today’s workout">
           <PersonalWorkout workout={home.todaysWorkout} />
@@ -64,7 +66,7 @@ export function HomeScreen(): ReactNode {
           </ListCard>
         </Section>
       )}
-      <HomeLinks unreadChats={home?.unreadChats ?? 0} />
+      <HomeLinks />
     </Screen>
   );
 }

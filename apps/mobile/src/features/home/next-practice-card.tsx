@@ -34,12 +34,14 @@ function BookedPractice({ practice }: { practice: ScheduledPractice }): ReactNod
           <Text variant="label" color="muted">
             Next practice
           </Text>
-          <Text variant="row" color="accent">
-            {formatRelativeDay(practice.date, today)}
-          </Text>
-          <Text variant="hero" tabular>
-            {practice.time}
-          </Text>
+          <Row align="baseline" wrap>
+            <Text variant="hero" tabular>
+              {practice.time}
+            </Text>
+            <Text variant="row" color="accent">
+              {formatRelativeDay(practice.date, today)}
+            </Text>
+          </Row>
         </Column>
         <Column gap="xs">
           <Text variant="section">{practice.title}</Text>

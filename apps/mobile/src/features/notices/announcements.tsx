@@ -1,5 +1,7 @@
 import type { Announcement } from '@runclub/contract/features/notices';
 import { formatDay, formatTimeAgo } from '@runclub/domain/date-format';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
@@ -7,14 +9,14 @@ import { useAccount } from '../../backend/session';
 import { useBackendMutation } from '../../backend/use-backend-mutation';
 import { useBackendQuery } from '../../backend/use-backend-query';
 import { useClubClock } from '../../backend/use-club-clock';
-import { Button, IconButton } from '../../ui/button';
+import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useDialog } from '../../ui/dialog';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-
-const COLLAPSED_COUNT = 2;
+import { createThemedStyles, MIN_TOUCH_SIZE, radius, space } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
 
 function AnnouncementCard({ announcement }: { announcement: Announcement }): ReactNode {
   const { id, text, authorName, createdAt, practice } = announcement;
@@ -60,25 +62,62 @@ function AnnouncementCard({ announcement }: { announcement: Announcement }): Rea
   );
 }
 
-/** The current announcements; with `practiceId`, only those about that practice. */
-export function Announcements({ practiceId }: { practiceId?: string }): ReactNode {
+function useAnnouncements(): Announcement[] {
+  return useBackendQuery('listAnnouncements', {}).data?.announcements ?? [];
+}
+
+function renderCard(announcement: Announcement): ReactNode {
+  return <AnnouncementCard key={announcement.id} announcement={announcement} />;
+}
+
+export function PracticeAnnouncements({ practiceId }: { practiceId: string }): ReactNode {
+  return useAnnouncements()
+    .filter(({ practice }) => practice?.id === practiceId)
+    .map(renderCard);
+}
+
+/** One row until it is expanded, so that announcements never push today's paces off the screen. */
+export function AnnouncementDigest(): ReactNode {
+  const styles = useStyles();
   const [isExpanded, setExpanded] = useState(false);
-  const current = useBackendQuery('listAnnouncements', {}).data?.announcements ?? [];
-  const relevant = current.filter(({ practice }) => !practiceId || practice?.id === practiceId);
-  const visible = isExpanded ? relevant : relevant.slice(0, COLLAPSED_COUNT);
+  const announcements = useAnnouncements();
+  const [latest, ...earlier] = announcements;
+  if (!latest) return null;
 
   return (
     <>
-      {visible.map((announcement) => (
-        <AnnouncementCard key={announcement.id} announcement={announcement} />
-      ))}
-      {visible.length < relevant.length && (
-        <Button
-          label="Show earlier announcements"
-          variant="plain"
-          onPress={() => setExpanded(true)}
-        />
-      )}
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => setExpanded(!isExpanded)}
+        style={styles.digest}
+      >
+        <Icon source={Megaphone} color="accent" size={18} />
+        <Column fill>
+          <Text variant={isExpanded ? 'label' : 'detail'} numberOfLines={2}>
+            {isExpanded ? 'Announcements' : latest.text}
+          </Text>
+        </Column>
+        {!isExpanded && earlier.length > 0 && (
+          <Text variant="label" color="accent">
+            +{earlier.length}
+          </Text>
+        )}
+        <Icon source={isExpanded ? ChevronUp : ChevronDown} />
+      </Touchable>
+      {isExpanded && announcements.map(renderCard)}
     </>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  digest: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.accentTint,
+  },
+}));

@@ -12,7 +12,7 @@ import { YouthBooking } from '../bookings/youth-booking';
 import { PracticeLinks } from '../calendar/practice-links';
 import { PracticeChatLink } from '../chat/practice-chat-link';
 import { MyGroup } from '../groups/my-group';
-import { Announcements } from '../notices/announcements';
+import { PracticeAnnouncements } from '../notices/announcements';
 import { PersonalWorkout } from '../workouts/personal-workout';
 import { CoachActions } from './coach-actions';
 import { PracticeFacts } from './practice-facts';
@@ -42,7 +42,7 @@ export function PracticeScreen({ route }: StaticScreenProps<{ practiceId: string
       {practice.program === 'youth' && !practice.cancelled && (
         <YouthBooking practice={practice} options={options} />
       )}
-      <Announcements practiceId={practiceId} />
+      <PracticeAnnouncements practiceId={practiceId} />
       {detail?.description ? <Text selectable>{detail.description}</Text> : null}
       {detail && <MyGroup practice={detail} />}
       <PracticeLinks practice={practice} />
