@@ -89,7 +89,7 @@ export class LocalPayments implements PaymentProvider {
     if (checkout && !isSettled(checkout.result.status)) {
       const customerRef = checkout.request.customerRef ?? `local-customer-${paymentId}`;
       const savedMethod = { ...LOCAL_CARDS[card], customerRef };
-      checkout.result = status === 'succeeded' ? { status, savedMethod } : { status };
+      checkout.result = status === 'succeeded' ? { status, savedMethod, customerRef } : { status };
     }
     return this.readCheckout(paymentId);
   }

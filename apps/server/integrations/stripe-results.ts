@@ -27,7 +27,7 @@ function getSavedMethod(intent: Intent | null): SavedMethod | undefined {
   return { customerRef: method.customer, methodRef: method.id, label: getMethodLabel(method) };
 }
 
-export function getSessionResult(session: Stripe.Checkout.Session): PaymentResult {
+function getSessionOutcome(session: Stripe.Checkout.Session): PaymentResult {
   // A card that is declined in Checkout leaves the session open for another attempt.
   if (session.status === 'open') return { status: 'open' };
   if (session.status === 'expired') return { status: 'refused' };
@@ -38,6 +38,11 @@ export function getSessionResult(session: Stripe.Checkout.Session): PaymentResul
   if (hasSucceeded) return { status: 'succeeded', savedMethod: getSavedMethod(intent) };
   const hasFailed = intent?.status === 'requires_payment_method' || intent?.status === 'canceled';
   return { status: hasFailed ? 'failed' : 'processing' };
+}
+
+export function getSessionResult(session: Stripe.Checkout.Session): PaymentResult {
+  const customerRef = typeof session.customer === 'string' ? session.customer : undefined;
+  return { ...getSessionOutcome(session), customerRef };
 }
 
 /** Nobody is present for an off-session charge, so one that needs an action has failed. */

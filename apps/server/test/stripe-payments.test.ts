@@ -262,3 +262,29 @@ test('deleting an account deletes the Stripe customer', async ({ club, stripe })
   await club.runQueuedJobs();
   expect([...stripe.deletedCustomers]).toEqual([stripe.getLatestSession().customer]);
 });
+
+describe('a customer without a saved method', () => {
+  test.for([{ intentStatus: 'requires_payment_method' }, { isReusable: false }])(
+    'is deleted once the checkout settles (%o)',
+    async (outcome, { club, stripe }) => {
+      await addTrialInCheckout(club);
+      await sendEvent(club, COMPLETED, stripe.completeSession(outcome));
+      await club.runQueuedJobs();
+      expect([...stripe.deletedCustomers]).toEqual([stripe.getLatestSession().customer]);
+    },
+  );
+
+  test('is kept while the bank is processing', async ({ club, stripe }) => {
+    await addTrialInCheckout(club);
+    await sendEvent(club, COMPLETED, stripe.completeSession({ intentStatus: 'processing' }));
+    await club.runQueuedJobs();
+    expect(stripe.deletedCustomers.size).toBe(0);
+  });
+});
+
+test('a failed checkout keeps the customer of the saved method', async ({ club, stripe }) => {
+  await openCheckout(await addPaidMember(club, stripe));
+  await sendEvent(club, COMPLETED, stripe.completeSession({ intentStatus: 'canceled' }));
+  await club.runQueuedJobs();
+  expect(stripe.deletedCustomers.size).toBe(0);
+});

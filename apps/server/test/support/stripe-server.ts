@@ -135,7 +135,12 @@ export async function startStripeServer() {
     expireIdempotencyKeys: () => responsesByIdempotencyKey.clear(),
 
     /** Acts as the payer or the bank on the latest session, and returns it. */
-    completeSession({ intentStatus = 'succeeded', methodId = 'pm_visa', last4 = '4242' } = {}) {
+    completeSession({
+      intentStatus = 'succeeded',
+      methodId = 'pm_visa',
+      last4 = '4242',
+      isReusable = true,
+    } = {}) {
       const session = this.getLatestSession();
       session.status = 'complete';
       session.customer ??= `cus_${session.id}`;
@@ -149,7 +154,7 @@ export async function startStripeServer() {
           id: methodId,
           type: 'card',
           card: { brand: 'visa', last4 },
-          customer: session.customer,
+          customer: isReusable ? session.customer : null,
         },
       };
       return session;

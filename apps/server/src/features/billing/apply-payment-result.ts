@@ -1,5 +1,5 @@
 import { getNextPeriod } from '@runclub/domain/membership-state';
-import { isLaterStatus, type Price } from '@runclub/domain/payment';
+import { isLaterStatus, isSettled, type Price } from '@runclub/domain/payment';
 import { type Context, runInTransaction } from '../../context';
 import { enqueueJob } from '../../jobs/job';
 import { notifyPaymentFailed, notifyPaymentReceived } from './membership-notices';
@@ -50,16 +50,15 @@ async function applyToMembership(
   }
 }
 
-async function applyToErasedMember(
-  { db, log }: Context,
-  payment: Payment,
-  { status, savedMethod }: PaymentResult,
+/** A customer holds the member's email, and erasure finds only the one of a saved method. */
+async function deleteUnusedCustomer(
+  { db }: Context,
+  membership: Membership | null,
+  { status, savedMethod, customerRef }: PaymentResult,
 ): Promise<void> {
-  if (savedMethod) {
-    await enqueueJob(db, deleteCustomerJob, { customerRef: savedMethod.customerRef });
-  }
-  if (status === 'succeeded' && payment.kind !== 'methodUpdate') {
-    log.warn({ paymentId: payment.id }, 'A payment succeeded after its member was erased');
+  const keptRef = membership && (savedMethod?.customerRef ?? membership.customerRef);
+  if (customerRef && customerRef !== keptRef && isSettled(status)) {
+    await enqueueJob(db, deleteCustomerJob, { customerRef });
   }
 }
 
@@ -72,8 +71,10 @@ export async function applyPaymentResult(
   if (!isLaterStatus(result.status, payment.status)) return;
 
   await runInTransaction(context, async (transaction) => {
-    const { db } = transaction;
-    const membership = payment.memberId && (await lockMembership(transaction, payment.memberId));
+    const { db, log } = transaction;
+    const membership = payment.memberId
+      ? await lockMembership(transaction, payment.memberId)
+      : null;
     const stored = await db
       .selectFrom('payments')
       .select('status')
@@ -83,7 +84,11 @@ export async function applyPaymentResult(
     if (!isLaterStatus(result.status, stored.status)) return;
 
     await savePaymentStatus(db, payment.id, result.status);
-    if (membership) await applyToMembership(transaction, membership, payment, result);
-    else await applyToErasedMember(transaction, payment, result);
+    await deleteUnusedCustomer(transaction, membership, result);
+    if (membership) {
+      await applyToMembership(transaction, membership, payment, result);
+    } else if (result.status === 'succeeded' && payment.kind !== 'methodUpdate') {
+      log.warn({ paymentId: payment.id }, 'A payment succeeded after its member was erased');
+    }
   });
 }

@@ -13,6 +13,8 @@ export interface PaymentResult {
   status: PaymentStatus;
   /** Set if a checkout succeeded and its method can be charged again. */
   savedMethod?: SavedMethod;
+  /** Set if a checkout has a customer, whether or not it saved a method. */
+  customerRef?: string;
 }
 
 export interface PaymentEvent {
