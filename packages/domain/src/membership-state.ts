@@ -24,9 +24,14 @@ export interface MembershipState extends MembershipTerms {
   trialGrantedOn: CalendarDate | null;
 }
 
+/** The fields that a payment can change, and that undoing it restores. */
+export type StateBeforePayment = Omit<MembershipState, 'pendingChange' | 'remindedFor'>;
+
 export type MembershipEvent =
   | { type: 'paymentSucceeded'; plan: PaidPlan; periodMonths: number }
   | { type: 'paymentMissed' }
+  | { type: 'paymentUndone'; previousState: StateBeforePayment }
+  | { type: 'priceRemoved' }
   | { type: 'changeScheduled'; change: MembershipChange }
   | { type: 'changeUndone' }
   | { type: 'changeApplied'; change: MembershipChange }
@@ -136,6 +141,14 @@ export function applyEvent(
       return hasReachedRenewal(state, today) && !state.pendingChange
         ? enterStatus(state, 'pastDue', today)
         : state;
+    case 'paymentUndone': {
+      const possibleChanges = CHANGES_BY_STATUS[event.previousState.status];
+      const pendingChange =
+        possibleChanges.find((change) => change === state.pendingChange) ?? null;
+      return { ...state, ...event.previousState, pendingChange };
+    }
+    case 'priceRemoved':
+      return state.status === 'pastDue' ? enterStatus(state, 'active', today) : state;
     case 'changeScheduled':
       return { ...state, pendingChange: event.change };
     case 'changeUndone':

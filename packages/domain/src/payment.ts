@@ -9,6 +9,10 @@ export type CheckoutKind = 'checkout' | 'methodUpdate';
 
 export type PaymentKind = CheckoutKind | 'renewal' | ManualPaymentKind;
 
+export function isManualPayment(kind: PaymentKind): boolean {
+  return MANUAL_PAYMENT_KINDS.some((manualKind) => manualKind === kind);
+}
+
 /** `open` waits for the member, and `processing` for the provider. The others are settled. */
 export type PaymentStatus = 'open' | 'processing' | 'refused' | 'failed' | 'succeeded';
 

@@ -70,6 +70,9 @@ export function createBillingFunctions(store: Store): MemoryFunctions {
     editMembership({ plan, status, renewsOn }) {
       Object.assign(store.account.membership, { plan, status, renewsOn });
     },
+    undoPayment() {
+      payments.shift();
+    },
     recordPayment({ kind, plan, amount, currency, periodMonths }) {
       payments.unshift({
         ...PERIOD,

@@ -1,5 +1,5 @@
 import { savePrices } from '../../src/features/billing/prices';
-import { getMembership, PRICES } from '../support/billing';
+import { CASH, getMembership, PRICES, recordCashPayment } from '../support/billing';
 import type { TestClub, TestUser } from '../support/test-club';
 import { type AccessRows, ADMINS, OWNER, SIGNED_IN } from './access-row';
 
@@ -29,15 +29,9 @@ export default {
     allowed: ADMINS,
     arrange: (_club, { id }) => ({ memberId: id, plan: 'youth', status: 'paused', renewsOn: null }),
   },
-  recordPayment: {
+  recordPayment: { allowed: ADMINS, arrange: (_club, { id }) => ({ memberId: id, ...CASH }) },
+  undoPayment: {
     allowed: ADMINS,
-    arrange: (_club, { id }) => ({
-      memberId: id,
-      kind: 'cash',
-      plan: 'full',
-      currency: 'USD',
-      amount: '30',
-      periodMonths: 1,
-    }),
+    arrange: async (club, { id }) => recordCashPayment(await club.addUser({ role: 'admin' }), id),
   },
 } satisfies AccessRows;

@@ -2,16 +2,17 @@ import { describe, expect } from 'vitest';
 import { test } from '../support/admin-fixture';
 import {
   addPayer,
+  CASH,
   completeCheckout,
   getMembership,
   openCheckout,
   payMembership,
   PRICES,
+  recordCashPayment,
   runRenewals,
 } from '../support/billing';
 import { bookPractice, listNotices } from '../support/booking-actions';
 
-const CASH = { kind: 'cash', plan: 'full', currency: 'USD', amount: '80', periodMonths: 3 };
 const ACTIVE = { plan: 'full', status: 'active', renewsOn: '2027-03-05' };
 
 describe('prices', () => {
@@ -67,6 +68,31 @@ describe('prices', () => {
       expect(await listNotices(payer)).toHaveLength(count);
     },
   );
+
+  test('that are removed make only that plan’s past-due members active', async ({
+    club,
+    admin,
+  }) => {
+    const adult = await addPayer(club, { renewsOn: '2027-03-01' });
+    const parent = await addPayer(club, { renewsOn: '2027-03-01', plan: 'youth' });
+    await runRenewals(club);
+
+    await admin.call('setPrices', { ...PRICES, full: { amount: '', periodMonths: 1 } });
+    await club.runQueuedJobs();
+
+    expect((await getMembership(adult)).status).toBe('active');
+    expect((await getMembership(parent)).status).toBe('pastDue');
+  });
+
+  test('that never existed leave a member whom an admin marked past due', async ({
+    club,
+    admin,
+  }) => {
+    const user = await club.addUser({ status: 'pastDue', renewsOn: '2027-02-20' });
+    await admin.call('setPrices', { ...PRICES, full: { amount: '', periodMonths: 1 } });
+    await club.runQueuedJobs();
+    expect((await getMembership(user)).status).toBe('pastDue');
+  });
 
   test('do not change what an open checkout buys', async ({ club, admin }) => {
     const payer = await addPayer(club);
@@ -163,5 +189,54 @@ describe('recording a payment', () => {
     await expect(
       admin.call('recordPayment', { memberId: payer.id, ...CASH }),
     ).rejects.toMatchObject({ code: 'paymentInProgress' });
+  });
+});
+
+describe('undoing a recorded payment', () => {
+  test.for([
+    { renewsOn: '2027-03-31' },
+    { status: 'pastDue', renewsOn: '2027-02-20' },
+    { status: 'cancelled', plan: 'youth' },
+    { plan: null },
+  ])('restores the billing of %o', async (fields, { club, admin }) => {
+    const user = await club.addUser(fields);
+    const before = await getMembership(user);
+    await admin.call('undoPayment', await recordCashPayment(admin, user.id));
+    expect(await user.call('getBilling')).toEqual({
+      membership: before && { ...before, revision: expect.any(Number) },
+      payments: [],
+    });
+  });
+
+  test('grants no second trial week', async ({ club, admin }) => {
+    const user = await club.addUser({ plan: 'trial' });
+    await bookPractice(user, await club.addPractice({ date: '2027-03-08' }));
+    await admin.call('undoPayment', await recordCashPayment(admin, user.id));
+    expect((await getMembership(user)).trialEndsOn).toBe('2027-03-14');
+  });
+
+  test('twice at once takes back one of two periods', async ({ club, admin }) => {
+    const user = await club.addUser();
+    await recordCashPayment(admin, user.id);
+    const input = await recordCashPayment(admin, user.id);
+    await Promise.allSettled([admin.call('undoPayment', input), admin.call('undoPayment', input)]);
+    expect((await getMembership(user)).renewsOn).toBe('2027-06-01');
+  });
+
+  test('keeps a later edit', async ({ club, admin }) => {
+    const user = await club.addUser();
+    const input = await recordCashPayment(admin, user.id);
+    await admin.call('editMembership', { memberId: user.id, ...ACTIVE });
+    await admin.call('undoPayment', input);
+    expect(await user.call('getBilling')).toMatchObject({ membership: ACTIVE, payments: [] });
+  });
+
+  test('is refused for an online payment', async ({ club, admin }) => {
+    const payer = await addPayer(club);
+    const paymentId = await openCheckout(payer);
+    await completeCheckout(club, paymentId);
+    await expect(
+      admin.call('undoPayment', { memberId: payer.id, paymentId }),
+    ).rejects.toMatchObject({ code: 'undoUnavailable' });
   });
 });

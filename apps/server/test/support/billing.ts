@@ -14,6 +14,14 @@ export const PRICES: Input<'setPrices'> = {
   youth: { amount: '45', periodMonths: 3 },
 };
 
+export const CASH = {
+  kind: 'cash',
+  plan: 'full',
+  currency: 'USD',
+  amount: '80',
+  periodMonths: 3,
+} as const;
+
 export async function getMembership(user: TestUser) {
   return (await user.call('getBilling')).membership;
 }
@@ -51,6 +59,13 @@ export async function payMembership(club: TestClub, payer: Payer, status?: Payme
 
 export async function saveCard(club: TestClub, payer: Payer, card?: LocalCard) {
   await completeCheckout(club, await openCheckout(payer, 'updatePaymentMethod'), 'succeeded', card);
+}
+
+/** Returns the input that undoes the payment. */
+export async function recordCashPayment(admin: TestUser, memberId: string) {
+  await admin.call('recordPayment', { memberId, ...CASH });
+  const { payments } = await admin.call('getMemberBilling', { memberId });
+  return { memberId, paymentId: payments[0].id };
 }
 
 /** Runs the renewal job, on the morning of `date` if one is given. */

@@ -186,4 +186,10 @@ export const billingContract = {
     output: NO_OUTPUT,
     refusals: CONFLICT_CODES,
   },
+  undoPayment: {
+    access: 'admin',
+    input: object({ memberId: id(), paymentId: id() }),
+    output: NO_OUTPUT,
+    refusals: [...CONFLICT_CODES, 'undoUnavailable'],
+  },
 } as const satisfies FeatureContract;

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isManualPayment } from '@runclub/domain/payment';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -10,11 +11,13 @@ import { Section } from '../../ui/section';
 import { AttemptBanner } from './attempt-banner';
 import { MembershipCard } from './membership-card';
 import { ReceiptList } from './receipt-list';
+import { UndoPaymentButton } from './undo-payment-button';
 
 export function MembershipAdminSection({ memberId }: { memberId: string }): ReactNode {
   const navigation = useNavigation();
   const query = useBackendQuery('getMemberBilling', { memberId });
   const { membership, payments = [] } = query.data ?? {};
+  const [latestReceipt] = payments;
 
   return (
     <>
@@ -42,6 +45,9 @@ export function MembershipAdminSection({ memberId }: { memberId: string }): Reac
       {payments.length > 0 && (
         <Section title="Payments">
           <ReceiptList receipts={payments} />
+          {latestReceipt && isManualPayment(latestReceipt.kind) && (
+            <UndoPaymentButton memberId={memberId} receipt={latestReceipt} />
+          )}
         </Section>
       )}
     </>

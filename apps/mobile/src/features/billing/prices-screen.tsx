@@ -98,7 +98,7 @@ function PricesForm({ priceList }: { priceList: PriceList }): ReactNode {
       ))}
       <Text variant="detail" color="muted">
         A new price applies from each member’s next renewal. Members are reminded {REMINDER_DAYS}{' '}
-        days before it.
+        days before it. Removing a price makes the plan’s past-due members active again.
       </Text>
     </Screen>
   );

@@ -35,6 +35,8 @@ create table payments (
   -- The period that the payment bought. period_end is the first day after it.
   period_start date,
   period_end date,
+  -- What undoing a cash or bank payment restores. Null if that payment created the membership.
+  previous_state jsonb,
   -- What the provider needs to settle the payment. Cleared once it has.
   checkout_ref text,
   checkout_url text,

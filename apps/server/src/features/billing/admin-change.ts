@@ -16,13 +16,12 @@ interface AdminChange {
   memberId: string;
   /** The revision that the admin saw. */
   revision?: number;
-  /** The terms with which a membership is created, if the member has none. */
-  initialTerms: MembershipTerms;
 }
 
-async function createMembership(
+export async function createMembership(
   transaction: CallerContext,
-  { memberId, initialTerms: { plan, status, renewsOn } }: AdminChange,
+  memberId: string,
+  { plan, status, renewsOn }: MembershipTerms,
 ): Promise<Membership> {
   const inserted = await transaction.db
     .insertInto('memberships')
@@ -53,7 +52,7 @@ async function createMembership(
 export async function runAdminChange(
   context: CallerContext,
   change: AdminChange,
-  applyChange: (transaction: CallerContext, membership: Membership) => Promise<void>,
+  applyChange: (transaction: CallerContext, membership: Membership | null) => Promise<void>,
 ): Promise<void> {
   const unlocked = await findMembership(context, change.memberId);
   const expectedRevision = change.revision ?? unlocked?.revision;
@@ -65,6 +64,6 @@ export async function runAdminChange(
     const locked = await lockMembership(transaction, change.memberId);
     if (locked && locked.revision !== expectedRevision) throw new Refusal(MEMBERSHIP_CHANGED);
     if (locked && hasUnsettledPayment(locked)) throw new Refusal(PAYMENT_IN_PROGRESS);
-    await applyChange(transaction, locked ?? (await createMembership(transaction, change)));
+    await applyChange(transaction, locked);
   });
 }

@@ -1,7 +1,7 @@
 import type { Input } from '@runclub/contract';
 import { hasReachedRenewal } from '@runclub/domain/membership-state';
 import type { CallerContext } from '../../context';
-import { runAdminChange } from './admin-change';
+import { createMembership, runAdminChange } from './admin-change';
 import { enqueueRenewals } from './renew-memberships-job';
 import { transitionMembership } from './transition-membership';
 
@@ -9,8 +9,8 @@ export async function editMembership(
   context: CallerContext,
   { memberId, revision, ...terms }: Input<'editMembership'>,
 ): Promise<void> {
-  const change = { memberId, revision, initialTerms: terms };
-  await runAdminChange(context, change, async (transaction, membership) => {
+  await runAdminChange(context, { memberId, revision }, async (transaction, existing) => {
+    const membership = existing ?? (await createMembership(transaction, memberId, terms));
     await transitionMembership(
       transaction,
       membership,

@@ -58,7 +58,11 @@ function describeMembership(
   };
 }
 
-async function listReceipts({ db, settings }: Context, membershipId: string): Promise<Receipt[]> {
+/** Newest first. */
+export async function listReceipts(
+  { db, settings }: Context,
+  membershipId: string,
+): Promise<Receipt[]> {
   const payments = await db
     .selectFrom('payments')
     .select([

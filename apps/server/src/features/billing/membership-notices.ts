@@ -85,6 +85,24 @@ export function notifyPaymentFailed(transaction: Context, membership: Membership
   });
 }
 
+export function notifyPaymentUndone(
+  transaction: Context,
+  membership: Membership,
+  money: Money,
+): Promise<void> {
+  return notifyMember(transaction, membership, {
+    title: 'A payment record was corrected',
+    body: `An admin removed a payment of ${formatMoney(money)} that was recorded by mistake.`,
+  });
+}
+
+export function notifyPriceRemoved(transaction: Context, membership: Membership): Promise<void> {
+  return notifyMember(transaction, membership, {
+    title: 'You can book again',
+    body: 'The club no longer collects dues for your plan in the app.',
+  });
+}
+
 /** Someone who has not claimed an account has no notices, and is reminded by mail. */
 export async function remindOfRenewal(
   transaction: Context,

@@ -1,4 +1,5 @@
 import { id as idField } from '@runclub/contract/fields';
+import type { StateBeforePayment } from '@runclub/domain/membership-state';
 import {
   isSettled,
   type PaymentKind,
@@ -25,7 +26,7 @@ export interface Payment extends Price {
 
 type NewPayment = Price &
   Pick<Payment, 'kind' | 'status'> &
-  Partial<Omit<Payment, 'memberId' | 'createdAt'>>;
+  Partial<Omit<Payment, 'memberId' | 'createdAt'>> & { previousState?: StateBeforePayment | null };
 
 function listPayments(db: Database, condition: Expression<SqlBool>): Promise<Payment[]> {
   return db
@@ -87,6 +88,7 @@ export async function insertPayment(
       customer_ref: payment.customerRef,
       method_ref: payment.methodRef,
       is_in_app_browser: payment.isInAppBrowser,
+      previous_state: payment.previousState,
       created_at: now,
     })
     .returning('id')

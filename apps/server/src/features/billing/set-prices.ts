@@ -4,6 +4,8 @@ import type { Price } from '@runclub/domain/payment';
 import { type Context, runInTransaction } from '../../context';
 import type { Database } from '../../db/database';
 import { matchAny } from '../../db/expressions';
+import { enqueueJob } from '../../jobs/job';
+import { clearPastDueJob } from './clear-past-due-job';
 import { getPrices, savePrices } from './prices';
 import { enqueueRenewals } from './renew-memberships-job';
 
@@ -32,5 +34,9 @@ export async function setPrices(context: Context, input: Input<'setPrices'>): Pr
     );
     await resetReminders(transaction.db, changedPrices);
     await enqueueRenewals(transaction);
+    for (const { plan } of oldPrices) {
+      const isRemoved = !newPrices.some((price) => price.plan === plan);
+      if (isRemoved) await enqueueJob(transaction.db, clearPastDueJob, { plan });
+    }
   });
 }

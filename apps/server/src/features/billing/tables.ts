@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@runclub/domain/calendar';
 import type { MembershipChange, PaidPlan } from '@runclub/domain/membership';
+import type { StateBeforePayment } from '@runclub/domain/membership-state';
 import type { Currency } from '@runclub/domain/money';
 import type { PaymentKind, PaymentStatus } from '@runclub/domain/payment';
 import type { Generated, GeneratedAlways } from 'kysely';
@@ -37,6 +38,7 @@ export interface BillingTables {
     period_months: number;
     period_start: CalendarDate | null;
     period_end: CalendarDate | null;
+    previous_state: StateBeforePayment | null;
     checkout_ref: string | null;
     checkout_url: string | null;
     customer_ref: string | null;

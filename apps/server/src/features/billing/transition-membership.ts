@@ -45,7 +45,7 @@ export async function transitionMembership(
   const releasedCount = await releaseUncoveredBookings(transaction, memberId);
   if (after.status === before.status) return after;
 
-  if (after.status === 'trial') await detachTrialBookings(db, id);
+  if (after.status === 'trial' && event.type === 'edited') await detachTrialBookings(db, id);
   if (after.status === 'cancelled' || after.status === 'expired') {
     // Otherwise an admin who reactivates the membership would restart the automatic charges.
     await replaceSavedMethod(transaction, before, null);
