@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../backend/session';
+import { EmailField } from '../../forms/email-field';
 import { TextField } from '../../forms/fields';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { Button } from '../../ui/button';
@@ -26,14 +27,12 @@ export function ClubDetailsScreen(): ReactNode {
         hint="Shown in the app and in the emails that it sends."
         autoCapitalize="words"
       />
-      <TextField
+      <EmailField
         control={control}
         name="contactEmail"
         label="Contact email"
         hint="Shown to anyone who needs help, also before they sign in."
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+
         onSubmitEditing={submit}
       />
     </Screen>

@@ -1,5 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { EmailField } from '../../forms/email-field';
 import { TextField } from '../../forms/fields';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { Button } from '../../ui/button';
@@ -26,14 +27,12 @@ function ProposeGuardianForm({ child }: ChildProps): ReactNode {
         other children.
       </Text>
       <TextField control={control} name="name" label="Their name" autoCapitalize="words" />
-      <TextField
+      <EmailField
         control={control}
         name="email"
         label="Their email"
         hint="Once an admin confirms, we email them an invitation to give their own consent."
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+
         onSubmitEditing={submit}
       />
     </Screen>
