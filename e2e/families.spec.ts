@@ -66,6 +66,7 @@ test('a second guardian is proposed, confirmed and accepts', async ({ page, club
 
   await openAs(page, second);
   await clickButton(page, 'Answer');
+  await page.getByLabel('Your phone').fill('212 555 0177');
   await tickConsent(page);
   await clickButton(page, 'Accept');
   await expect(page.getByRole('button', { name: /Mia Lund.*Age 10/ })).toBeVisible();

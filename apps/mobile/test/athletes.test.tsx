@@ -129,6 +129,7 @@ test('an invited guardian accepts from Home and sees the child in Family', async
   renderApp({ backend });
 
   await pressControl('Answer');
+  await fillField('Your phone', '212 555 0177');
   await pressControl('I agree to the consent text', 'checkbox');
   await pressControl('Accept');
 

@@ -14,7 +14,7 @@ async function arrangeProposal(club: TestClub, guardian: TestUser, email = GUARD
 async function arrangeInvitation(club: TestClub, invitee: TestUser) {
   const { invitationId } = await arrangeProposal(club, await club.addUser(), invitee.email);
   await confirmGuardian(club.getContext(), { invitationId });
-  return { invitationId, consentVersion: '1' };
+  return { invitationId, consentVersion: '1', emergencyPhone: '212 555 0177' };
 }
 
 function arrangeChildWith<Fields>(fields: Fields) {

@@ -1,8 +1,10 @@
 import { describe, expect } from 'vitest';
 import { test } from '../support/fixtures';
+import { searchTables } from '../support/personal-data';
 import { createTestClient } from '../support/test-client';
 
 const INVITEE = { name: 'Pat Lund', email: 'pat@example.com' };
+const ACCEPTANCE = { consentVersion: '1', emergencyPhone: '212 555 0177' };
 
 async function arrangeProposal(club, firstGuardianFields = {}) {
   const admin = await club.addUser({ role: 'admin' });
@@ -23,7 +25,7 @@ async function arrangeInvitation(club, { first = {}, second = { plan: null } } =
 async function arrangeTwoGuardians(club, fields) {
   const family = await arrangeInvitation(club, fields);
   const { second, invitationId } = family;
-  await second.call('acceptGuardianship', { invitationId, consentVersion: '1' });
+  await second.call('acceptGuardianship', { invitationId, ...ACCEPTANCE });
   return family;
 }
 
@@ -57,7 +59,7 @@ describe('a proposal', () => {
   test('cannot be accepted', async ({ club }) => {
     const { invitationId } = await arrangeProposal(club);
     const invitee = await club.addUser(INVITEE);
-    const accepting = invitee.call('acceptGuardianship', { invitationId, consentVersion: '1' });
+    const accepting = invitee.call('acceptGuardianship', { invitationId, ...ACCEPTANCE });
     await expect(accepting).rejects.toMatchObject({ code: 'notFound' });
   });
 
@@ -178,4 +180,42 @@ describe('a second guardian', () => {
     const consenting = second.call('giveConsent', { athleteId, consentVersion: '1' });
     await expect(consenting).rejects.toMatchObject({ code: 'athleteInactive' });
   });
+});
+
+describe('the emergency phone of a child with two guardians', () => {
+  async function getChild(guardian) {
+    return (await guardian.call('getFamily')).children[0];
+  }
+
+  async function updateChild(guardian, fields) {
+    const child = await getChild(guardian);
+    await guardian.call('updateAthlete', { ...child, athleteId: child.id, ...fields });
+  }
+
+  test('becomes the second guardian’s when the first deletes their account', async ({ club }) => {
+    const { first, second } = await arrangeTwoGuardians(club);
+    await first.call('deleteAccount');
+    expect((await getChild(second)).emergencyPhone).toBe(ACCEPTANCE.emergencyPhone);
+  });
+
+  test('is erased with its owner, also after the other guardian saved the form', async ({
+    club,
+  }) => {
+    const { first, second } = await arrangeTwoGuardians(club);
+    await updateChild(first, { emergencyPhone: '212 555 0111' });
+    await updateChild(second, { name: 'Mia K. Lund' });
+    await first.call('deleteAccount');
+    expect(await searchTables(club, ['212 555 0111'])).toEqual([]);
+  });
+
+  test.for(['deleteAccount', 'withdrawConsent'])(
+    'returns to the first guardian’s when the second calls %s',
+    async (name, { club }) => {
+      const { first, second, athleteId } = await arrangeTwoGuardians(club);
+      await updateChild(first, { emergencyPhone: '212 555 0111' });
+      await updateChild(second, { emergencyPhone: '212 555 0122' });
+      await second.call(name, { athleteId });
+      expect((await getChild(first)).emergencyPhone).toBe('212 555 0111');
+    },
+  );
 });

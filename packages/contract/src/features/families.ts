@@ -138,7 +138,12 @@ export const familiesContract = {
   },
   acceptGuardianship: {
     access: 'account',
-    input: object({ invitationId: id(), consentVersion }),
+    input: object({
+      invitationId: id(),
+      consentVersion,
+      /** Becomes the child's if the first guardian leaves the club. */
+      emergencyPhone: childFields.emergencyPhone,
+    }),
     output: NO_OUTPUT,
     refusals: ['consentOutdated'],
   },

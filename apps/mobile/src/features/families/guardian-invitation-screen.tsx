@@ -3,6 +3,7 @@ import type { ConsentText, ReceivedInvitation } from '@runclub/contract/features
 import type { ReactNode } from 'react';
 import { useBackendMutation } from '../../backend/use-backend-mutation';
 import { useBackendQuery } from '../../backend/use-backend-query';
+import { TextField } from '../../forms/fields';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { useDialog } from '../../ui/dialog';
 import { Text } from '../../ui/text';
@@ -23,7 +24,7 @@ function InvitationForm({ invitation, consentText }: InvitationFormProps): React
     successMessage: 'Invitation declined',
   });
   const form = useBackendForm('acceptGuardianship', {
-    defaultValues: { invitationId, consentVersion: '' },
+    defaultValues: { invitationId, consentVersion: '', emergencyPhone: '' },
     successMessage: 'You’re now a guardian',
     onSuccess: () => navigation.dispatch(StackActions.popTo('Family')),
   });
@@ -49,6 +50,14 @@ function InvitationForm({ invitation, consentText }: InvitationFormProps): React
         As a second guardian you can book their practices and see their records. You don’t need a
         membership of your own.
       </Text>
+      <TextField
+        control={form.control}
+        name="emergencyPhone"
+        label="Your phone"
+        hint={`It becomes the emergency phone if ${firstGuardianName} leaves the club.`}
+        inputMode="tel"
+        autoComplete="tel"
+      />
     </ConsentForm>
   );
 }

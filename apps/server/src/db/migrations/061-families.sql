@@ -2,6 +2,9 @@ alter table athletes add constraint athletes_youth_details check (
   kind = 'self' or not active or (birth_date is not null and emergency_phone is not null)
 );
 
+-- The number that this guardian last gave. It becomes the child's when the other guardian leaves.
+alter table guardianships add column given_phone text;
+
 create index consents_text_version on consents (text_version);
 
 create function assert_consent(child_id uuid) returns void language plpgsql as $$

@@ -34,7 +34,12 @@ async function insertChild(
     .executeTakeFirstOrThrow();
   await db
     .insertInto('guardianships')
-    .values({ athlete_id: id, guardian_id: caller.id, is_primary: true })
+    .values({
+      athlete_id: id,
+      guardian_id: caller.id,
+      is_primary: true,
+      given_phone: emergencyPhone,
+    })
     .execute();
   return id;
 }

@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
+import { matchAny } from '../../db/expressions';
 import { NotFound } from '../../http/refusal';
 import { lockFamilyBookings, releaseUncoveredBookings } from '../bookings/release';
 import { markConsentsWithdrawn } from './consents';
@@ -54,6 +55,21 @@ export async function lockChildAndBookings(
   return lockChild(transaction.db, athleteId);
 }
 
+/** Call once the children have one guardian left, because the number may be the other one's own. */
+export async function applyRemainingGuardianPhones(
+  db: Database,
+  athleteIds: string[],
+): Promise<void> {
+  await db
+    .updateTable('athletes')
+    .from('guardianships')
+    .set((eb) => ({ emergency_phone: eb.ref('given_phone') }))
+    .whereRef('athlete_id', '=', 'athletes.id')
+    .where('athletes.id', '=', matchAny(athleteIds))
+    .where('given_phone', 'is not', null)
+    .execute();
+}
+
 /** Also frees the child's future bookings, if only that guardian's membership covered them. */
 export async function unlinkSecondGuardian(
   transaction: Context,
@@ -66,5 +82,6 @@ export async function unlinkSecondGuardian(
     .where('athlete_id', '=', child.id)
     .where('guardian_id', '=', guardianId)
     .execute();
+  await applyRemainingGuardianPhones(transaction.db, [child.id]);
   await releaseUncoveredBookings(transaction, child.firstGuardianId);
 }

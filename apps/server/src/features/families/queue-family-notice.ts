@@ -19,6 +19,10 @@ const NOTICE_TEXTS = {
     title: 'Second guardian left',
     body: 'Your child’s second guardian has withdrawn their consent. Yours still stands.',
   },
+  otherGuardianErased: {
+    title: 'You are now the only guardian',
+    body: 'The other guardian has left the club. Check your child’s emergency phone and bookings.',
+  },
   revoked: {
     title: 'Your family has changed',
     body: 'You are no longer the second guardian of a youth athlete.',

@@ -1,6 +1,9 @@
 import type { Generated } from 'kysely';
 
 export interface FamilyTables {
+  guardianships: {
+    given_phone: string | null;
+  };
   guardian_invitations: {
     id: Generated<string>;
     athlete_id: string;

@@ -1,23 +1,34 @@
 import type { Input } from '@runclub/contract';
-import type { CallerContext } from '../../context';
+import { type CallerContext, runInTransaction } from '../../context';
 import { NotFound } from '../../http/refusal';
 import { assertOwnAthlete } from '../athletes/ownership';
 import { selectAthletes } from '../athletes/store';
 import { assertYouthBirthDate } from './validation';
 
 export async function updateAthlete(
-  { db, caller, today }: CallerContext,
+  context: CallerContext,
   { athleteId, name, birthDate, emergencyPhone }: Input<'updateAthlete'>,
 ): Promise<void> {
+  const { caller, today } = context;
   assertOwnAthlete(caller, athleteId);
-  const athlete = await selectAthletes(db, [athleteId]).executeTakeFirst();
+  const athlete = await selectAthletes(context.db, [athleteId]).executeTakeFirst();
   if (athlete?.kind !== 'youth') throw new NotFound('athlete');
   // A child who has turned 18 since they were added can still be edited.
   if (birthDate !== athlete.birthDate) assertYouthBirthDate(birthDate, today);
 
-  await db
-    .updateTable('athletes')
-    .set({ name, birth_date: birthDate, emergency_phone: emergencyPhone })
-    .where('id', '=', athleteId)
-    .execute();
+  await runInTransaction(context, async ({ db }) => {
+    await db
+      .updateTable('athletes')
+      .set({ name, birth_date: birthDate, emergency_phone: emergencyPhone })
+      .where('id', '=', athleteId)
+      .execute();
+    // An unchanged number may be the other guardian's.
+    if (emergencyPhone === athlete.emergencyPhone) return;
+    await db
+      .updateTable('guardianships')
+      .set({ given_phone: emergencyPhone })
+      .where('athlete_id', '=', athleteId)
+      .where('guardian_id', '=', caller.id)
+      .execute();
+  });
 }

@@ -6,8 +6,9 @@ import { removeMemberJobs } from '../../jobs/job';
 import { stopBilling } from '../billing/stop-billing';
 import { listFamilyAthleteIds } from '../bookings/candidates';
 import { lockFamilyBookings, releaseUncoveredBookings } from '../bookings/release';
+import { applyRemainingGuardianPhones } from '../families/guardianships';
+import { queueFamilyNotice } from '../families/queue-family-notice';
 import { assertNotLastAdmin } from '../members/last-admin';
-import { queueNotice } from '../notices/queue-notice';
 import { eraseUserPhotos } from '../wall/erase-photos';
 import { eraseAthletes } from './erase-athletes';
 import { recordErasedEmail } from './erased-emails';
@@ -46,22 +47,13 @@ async function transferChildren(
   athleteIds: string[],
 ): Promise<{ athleteId: string; guardianId: string }[]> {
   await db.deleteFrom('guardianships').where('guardian_id', '=', memberId).execute();
+  await applyRemainingGuardianPhones(db, athleteIds);
   return db
     .updateTable('guardianships')
     .set({ is_primary: true })
     .where('athlete_id', '=', matchAny(athleteIds))
     .returning(['athlete_id as athleteId', 'guardian_id as guardianId'])
     .execute();
-}
-
-async function notifyRemainingGuardian(transaction: Context, guardianId: string): Promise<void> {
-  await queueNotice(transaction, {
-    kind: 'family',
-    userIds: [guardianId],
-    title: 'You are now the only guardian',
-    body: 'The other guardian has left the club. Check your child’s emergency phone and bookings.',
-    path: '/family',
-  });
 }
 
 /** Removes a member, claimed or not, and everything that names them. Opens or joins a transaction. */
@@ -87,7 +79,7 @@ export async function eraseMember(context: Context, memberId: string): Promise<v
 
     for (const guardianId of new Set(transfers.map((transfer) => transfer.guardianId))) {
       await releaseUncoveredBookings(transaction, guardianId);
-      await notifyRemainingGuardian(transaction, guardianId);
+      await queueFamilyNotice(transaction, 'otherGuardianErased', [guardianId]);
     }
   });
 }

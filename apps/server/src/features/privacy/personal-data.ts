@@ -53,7 +53,7 @@ function selectFamilyData({ db, caller }: CallerContext): QueriesByTable {
       .where('id', '=', matchAny(caller.athleteIds)),
     guardianships: db
       .selectFrom('guardianships')
-      .select(['athlete_id', 'is_primary'])
+      .select(['athlete_id', 'is_primary', 'given_phone'])
       .where('guardian_id', '=', caller.id),
     guardian_invitations: db
       .selectFrom('guardian_invitations')
