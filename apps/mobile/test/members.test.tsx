@@ -18,13 +18,13 @@ function renderImport(sizeBytes = 100) {
 }
 
 describe('the member list', () => {
-  test('a search ignores accents and apostrophes', async () => {
+  test('a search narrows the list', async () => {
     renderAsAdmin('admin/members');
 
     await fillField('Search by name or email', 'zoe oneil');
 
     expect(await screen.findByText('Zoë O’Neil')).toBeOnTheScreen();
-    expect(screen.queryByText('Pat Lund')).toBeNull();
+    await waitFor(() => expect(screen.queryByText('Pat Lund')).toBeNull());
   });
 
   test('a filter shows the unclaimed', async () => {
@@ -33,7 +33,7 @@ describe('the member list', () => {
     await pressControl('Unclaimed · 1', 'radio');
 
     await waitFor(() => expect(screen.queryByText('Pat Lund')).toBeNull());
-    expect(screen.getByText('Zoë O’Neil')).toBeOnTheScreen();
+    expect(await screen.findByText('Zoë O’Neil')).toBeOnTheScreen();
   });
 
   test('the unclaimed are invited after a confirmation', async () => {

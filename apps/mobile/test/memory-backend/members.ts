@@ -1,5 +1,6 @@
 import type { AdminLogItem, MemberDetail } from '@runclub/contract/features/members';
 import { getInitialStatus } from '@runclub/domain/membership';
+import { matchesSearch } from '@runclub/domain/text';
 import { createId, type MemoryFunctions, type Store } from './store';
 
 export const PARENT_ID = createId(1001);
@@ -8,7 +9,6 @@ function createMember(fields: Partial<MemberDetail>): MemberDetail {
   return {
     id: createId(1000),
     name: '',
-    rosterName: fields.name,
     displayName: null,
     email: '',
     role: 'member',
@@ -53,7 +53,28 @@ export function createMemberFunctions({ account, now }: Store): MemoryFunctions 
     void Object.assign(getMember({ memberId }), fields);
 
   return {
-    listMembers: () => ({ members }),
+    listMembers: ({ search = '', filter }) => ({
+      members: members.filter(
+        ({ name, isClaimed }) =>
+          matchesSearch(name, search) && !(filter === 'unclaimed' && isClaimed),
+      ),
+      nextCursor: null,
+    }),
+    countMembers() {
+      const unclaimed = members.filter((member) => !member.isClaimed);
+      const uninvitedCount = unclaimed.filter((member) => !member.invitedOn).length;
+      return {
+        byFilter: {
+          all: members.length,
+          unclaimed: unclaimed.length,
+          trialEnding: 0,
+          pastDue: 0,
+          coaches: 1,
+        },
+        invitableCount: uninvitedCount,
+        uninvitedCount,
+      };
+    },
     getMember,
     addMember({ name, email, plan, sendInvitation }) {
       const membership = { plan, status: getInitialStatus(plan), renewsOn: null };

@@ -2,6 +2,7 @@ import { type AccessRows, ADMINS } from './access-row';
 
 export default {
   listMembers: { allowed: ADMINS, arrange: () => ({}) },
+  countMembers: { allowed: ADMINS, arrange: () => ({}) },
   getMember: { allowed: ADMINS, arrange: (_, member) => ({ memberId: member.id }) },
   addMember: {
     allowed: ADMINS,

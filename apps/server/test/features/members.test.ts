@@ -1,7 +1,9 @@
 import { describe, expect } from 'vitest';
+import { enrollMembers } from '../../src/features/accounts/enroll-members';
 import { recordChanges } from '../../src/features/members/admin-log';
 import { findMember, test } from '../support/admin-fixture';
-import type { TestClub } from '../support/test-club';
+import { createTestClient } from '../support/test-client';
+import type { TestClub, TestUser } from '../support/test-club';
 
 const NEWCOMER = { email: 'ana@example.com', name: 'Ana Ruiz', plan: 'trial' } as const;
 const NEW_EMAIL = { email: 'new@example.com', repeatedEmail: ' New@Example.com' };
@@ -9,6 +11,18 @@ const NEW_EMAIL = { email: 'new@example.com', repeatedEmail: ' New@Example.com' 
 async function deliverMail(club: TestClub) {
   await club.runQueuedJobs();
   return club.mailer.sent;
+}
+
+async function listNames(admin: TestUser, input: object) {
+  return (await admin.call('listMembers', input)).members.map(({ name }) => name);
+}
+
+function enrollNamesakes(club: TestClub, count: number) {
+  const members = Array.from({ length: count }, (_, index) => ({
+    ...NEWCOMER,
+    email: `ana${index}@example.com`,
+  }));
+  return enrollMembers(club.getContext(), members);
 }
 
 describe('the member list', () => {
@@ -22,6 +36,61 @@ describe('the member list', () => {
       'New member',
       'Zoe',
     ]);
+  });
+
+  test('pages through members who share a name', async ({ admin, club }) => {
+    await enrollNamesakes(club, 60);
+    const firstPage = await admin.call('listMembers', { search: 'ruiz' });
+    const lastPage = await admin.call('listMembers', {
+      search: 'ruiz',
+      cursor: firstPage.nextCursor,
+    });
+    expect(new Set([...firstPage.members, ...lastPage.members].map(({ id }) => id)).size).toBe(60);
+    expect(lastPage).toMatchObject({ members: { length: 10 }, nextCursor: null });
+  });
+
+  test.for([
+    ['oneil ZOE', ['Zoë O’Neil']],
+    ["o'n@example", ['Zoë O’Neil']],
+    ['ольга', ['Ольга']],
+    ['%', []],
+  ])('a search for "%s" finds %o', async ([search, expected], { admin, club }) => {
+    await club.addUnclaimedMember({ name: 'Zoë O’Neil', email: "o'n@example.com" });
+    await club.addUser({ name: 'Ольга' });
+    expect(await listNames(admin, { search })).toEqual(expected);
+  });
+
+  test.for([
+    ['unclaimed', ['New member']],
+    ['trialEnding', ['Ana Ruiz']],
+    ['pastDue', ['Dev Shah']],
+    ['coaches', ['Dana Whitfield', 'New member']],
+  ])('the filter %s lists and counts %o', async ([filter, expected], { admin, club }) => {
+    await club.addUser({ name: 'Dev Shah', status: 'pastDue' });
+    await club.addUser({ name: 'Kim Abara', plan: 'trial' });
+    const newcomer = await club.addUser(NEWCOMER);
+    const practiceId = await club.addPractice({ date: '2027-03-01' });
+    await newcomer.call('book', { practiceId, athleteId: newcomer.athleteId });
+
+    expect(await listNames(admin, { filter })).toEqual(expected);
+    expect((await admin.call('countMembers')).byFilter[filter]).toBe(expected.length);
+  });
+
+  test('names a youth row after the parent who claims it', async ({ admin, club }) => {
+    const { email } = await club.addUnclaimedMember({ name: 'Mia Lund', plan: 'youth' });
+    await club.signedOut.call('requestCode', { email });
+    const { token } = await club.signedOut.call('verifyCode', {
+      email,
+      code: club.readCode(email),
+    });
+    await createTestClient(club.url, token).call('updateProfile', { displayName: 'Robin Lund' });
+    expect(await listNames(admin, { search: 'lund' })).toEqual(['Robin Lund']);
+  });
+
+  test('exports more members than one batch holds', async ({ admin, club }) => {
+    await enrollNamesakes(club, 600);
+    const { content } = await admin.call('exportMembers');
+    expect(content.match(/Ana Ruiz/g)).toHaveLength(600);
   });
 
   test('counts an address as claimed only once its code is verified', async ({ admin, club }) => {
@@ -183,6 +252,15 @@ describe('invitations', () => {
       });
     },
   );
+
+  test('are counted as possible again on the next day', async ({ admin, club }) => {
+    await admin.call('inviteUnclaimedMembers');
+    club.clock.advance({ days: 1 });
+    expect(await admin.call('countMembers')).toMatchObject({
+      invitableCount: 1,
+      uninvitedCount: 0,
+    });
+  });
 
   test('can go to one member', async ({ admin, club }) => {
     const { id, email } = await club.addUnclaimedMember();

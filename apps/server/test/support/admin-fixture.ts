@@ -8,6 +8,6 @@ export const test = clubTest.extend<{ admin: TestUser }>({
 });
 
 export async function findMember(admin: TestUser, email: string) {
-  const { members } = await admin.call('listMembers');
+  const { members } = await admin.call('listMembers', { search: email });
   return members.find((member) => member.email === email);
 }

@@ -1,19 +1,18 @@
 import type { CalendarDate, WallTime } from '@runclub/domain/calendar';
+import { MEMBER_FILTERS, type MemberFilter } from '@runclub/domain/member-filters';
 import { PLANS } from '@runclub/domain/membership';
 import { type Role, ROLES } from '@runclub/domain/permissions';
 import { MAX_MEMBER_NAME_LENGTH } from '@runclub/domain/roster/roster';
 import { boolean, object, ref } from 'yup';
 import { declareOutput, type FeatureContract, NO_OUTPUT } from '../define';
 import type { ExportedFile } from '../exported-file';
-import { calendarDate, choice, email, id, pageCursor, singleLine } from '../fields';
+import { calendarDate, choice, email, id, pageCursor, singleLine, text } from '../fields';
 import type { MembershipSummary } from './accounts';
 
 export interface MemberSummary {
   id: string;
-  /** The adult's name where it is known, else `rosterName`. */
+  /** On the youth plan this may be a child's name, until the parent has claimed. */
   name: string;
-  /** On the youth plan this may be a child's name. */
-  rosterName: string;
   /** Null until the account is claimed. */
   displayName: string | null;
   email: string;
@@ -24,6 +23,14 @@ export interface MemberSummary {
   membership: Omit<MembershipSummary, 'id'> | null;
   /** Null unless the member is on a trial whose end is known. */
   trialEndsOn: CalendarDate | null;
+}
+
+export interface MemberCounts {
+  byFilter: Record<MemberFilter, number>;
+  /** The unclaimed members who have had no invitation today. */
+  invitableCount: number;
+  /** The unclaimed members who have never had one. */
+  uninvitedCount: number;
 }
 
 export interface MemberDetail extends MemberSummary {
@@ -56,8 +63,18 @@ export const memberFields = {
 export const membersContract = {
   listMembers: {
     access: 'admin',
+    input: object({
+      search: text(200).optional(),
+      filter: choice(MEMBER_FILTERS).optional(),
+      /** The previous page's `nextCursor`. */
+      cursor: text(2000).optional(),
+    }),
+    output: declareOutput<{ members: MemberSummary[]; nextCursor: string | null }>(),
+  },
+  countMembers: {
+    access: 'admin',
     input: object({}),
-    output: declareOutput<{ members: MemberSummary[] }>(),
+    output: declareOutput<MemberCounts>(),
   },
   getMember: {
     access: 'admin',

@@ -1,14 +1,13 @@
-import type { MemberSummary } from '@runclub/contract/features/members';
+import type { MemberCounts } from '@runclub/contract/features/members';
 import { formatCount } from '@runclub/domain/text';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useBackendMutation } from '../../backend/use-backend-mutation';
-import { useToday } from '../../backend/use-club-clock';
 import { Button, type ButtonProps } from '../../ui/button';
 import { useDialog } from '../../ui/dialog';
 
 interface InviteButtonProps extends Pick<ButtonProps, 'variant'> {
-  members: MemberSummary[];
+  counts: MemberCounts;
 }
 
 function formatPeople(count: number): string {
@@ -16,28 +15,24 @@ function formatPeople(count: number): string {
 }
 
 /** Renders nothing once everyone has claimed or was invited today. */
-export function InviteButton({ members, variant }: InviteButtonProps): ReactNode {
+export function InviteButton({ counts, variant }: InviteButtonProps): ReactNode {
   const dialog = useDialog();
-  const today = useToday();
   const invitation = useBackendMutation('inviteUnclaimedMembers', {
     successMessage: 'Invitations are on their way',
   });
-  const recipients = members.filter(
-    ({ isClaimed, invitedOn }) => !isClaimed && invitedOn !== today,
-  );
-  const uninvitedCount = recipients.filter(({ invitedOn }) => invitedOn === null).length;
+  const { invitableCount, uninvitedCount } = counts;
 
   async function confirmInvitations(): Promise<void> {
     const everyone = {
       value: true,
-      label: `Email ${formatPeople(recipients.length)}`,
+      label: `Email ${formatPeople(invitableCount)}`,
       variant: 'primary' as const,
     };
     const uninvited = {
       value: false,
       label: `Only the ${formatPeople(uninvitedCount)} never invited`,
     };
-    const hasBothKinds = uninvitedCount > 0 && uninvitedCount < recipients.length;
+    const hasBothKinds = uninvitedCount > 0 && uninvitedCount < invitableCount;
     const includeInvited = await dialog.choose({
       title: 'Invite the unclaimed?',
       message:
@@ -47,7 +42,7 @@ export function InviteButton({ members, variant }: InviteButtonProps): ReactNode
     if (includeInvited !== null) invitation.mutate({ includeInvited });
   }
 
-  if (recipients.length === 0) return null;
+  if (invitableCount === 0) return null;
   return (
     <Button
       label="Invite the unclaimed"

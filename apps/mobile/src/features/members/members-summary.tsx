@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { MemberSummary } from '@runclub/contract/features/members';
+import type { MemberCounts } from '@runclub/contract/features/members';
 import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
@@ -12,11 +12,12 @@ import { Text } from '../../ui/text';
 import { useIsWideWindow } from '../../ui/theme';
 import { InviteButton } from './invite-button';
 
-export function MembersSummary({ members }: { members: MemberSummary[] }): ReactNode {
+export function MembersSummary({ counts }: { counts: MemberCounts }): ReactNode {
   const navigation = useNavigation();
   const isWide = useIsWideWindow();
   const csvExport = useFileExport('exportMembers');
-  const claimedCount = members.filter((member) => member.isClaimed).length;
+  const memberCount = counts.byFilter.all;
+  const claimedCount = memberCount - counts.byFilter.unclaimed;
   const Layout = isWide ? Row : Column;
 
   return (
@@ -24,17 +25,11 @@ export function MembersSummary({ members }: { members: MemberSummary[] }): React
       <Layout gap={isWide ? 'xl' : 'md'}>
         <Column gap="sm" fill={isWide}>
           <Text variant="section" role="heading">
-            {claimedCount.toLocaleString('en-US')} of {members.length.toLocaleString('en-US')}{' '}
-            claimed
+            {claimedCount.toLocaleString('en-US')} of {memberCount.toLocaleString('en-US')} claimed
           </Text>
-          <Meter
-            label="Accounts claimed"
-            value={claimedCount}
-            max={members.length}
-            tone="success"
-          />
+          <Meter label="Accounts claimed" value={claimedCount} max={memberCount} tone="success" />
         </Column>
-        <InviteButton members={members} />
+        <InviteButton counts={counts} />
         <Row gap="none" justify="space-evenly" wrap>
           <Button
             label="Import"

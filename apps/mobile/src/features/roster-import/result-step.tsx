@@ -20,11 +20,11 @@ function describeCounts({ addedCount, changedCount }: ImportCounts): string {
 
 export function ResultStep({ counts }: { counts: ImportCounts }): ReactNode {
   const navigation = useNavigation();
-  const members = useBackendQuery('listMembers', {}).data?.members;
+  const memberCounts = useBackendQuery('countMembers', {}).data;
 
   const actions = (
     <>
-      {members && <InviteButton members={members} variant="primary" />}
+      {memberCounts && <InviteButton counts={memberCounts} variant="primary" />}
       <Button
         label="View members"
         onPress={() => navigation.dispatch(StackActions.popTo('Members'))}

@@ -9,6 +9,8 @@ create table members (
   id uuid primary key default gen_random_uuid(),
   email text not null unique,
   name text not null,
+  -- The server folds case and accents, because PostgreSQL's own folding depends on its locale.
+  search_name text not null,
   role text not null default 'member' check (role in ('member', 'coach', 'admin')),
   created_at timestamptz not null
 );

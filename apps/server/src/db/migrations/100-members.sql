@@ -12,6 +12,10 @@ create table admin_log (
 create index admin_log_actor on admin_log (actor_id);
 create index admin_log_member on admin_log (member_id, id);
 
-alter table members add column invited_on date;
+alter table members
+  add column invited_on date,
+  -- Orders, pages and searches the member list. Two spaces sort `Ana` before `Ana Ruiz`.
+  add column sort_key text collate "C" generated always as (search_name || '  ' || email) stored;
+create index members_sort_key on members (sort_key);
 
 alter table club add column is_setup_dismissed boolean not null default false;

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@runclub/domain/calendar';
 import { coversAdult, getInitialStatus, type Plan } from '@runclub/domain/membership';
+import { normalizeSearchText } from '@runclub/domain/text';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 
@@ -23,6 +24,7 @@ export async function enrollMembers(
   const entries = members.map(({ email, name, plan, renewsOn }) => ({
     email,
     name,
+    search_name: normalizeSearchText(name),
     plan,
     renews_on: plan === 'trial' ? null : renewsOn,
     status: plan && getInitialStatus(plan),
@@ -30,13 +32,14 @@ export async function enrollMembers(
   }));
   const { rows } = await sql<{ id: string; email: string }>`
     with entries as (
-      select email, name, plan, renews_on, status, is_athlete
+      select email, name, search_name, plan, renews_on, status, is_athlete
       from json_to_recordset(${JSON.stringify(entries)})
-        as entry (email text, name text, plan text, renews_on date, status text, is_athlete boolean)
+        as entry (email text, name text, search_name text, plan text, renews_on date, status text,
+          is_athlete boolean)
     ),
     added as (
-      insert into members (email, name, created_at)
-      select email, name, ${now} from entries
+      insert into members (email, name, search_name, created_at)
+      select email, name, search_name, ${now} from entries
       on conflict (email) do nothing
       returning id, email
     ),

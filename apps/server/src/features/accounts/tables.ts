@@ -9,6 +9,8 @@ export interface AccountTables {
     id: Generated<string>;
     email: string;
     name: string;
+    /** `normalizeSearchText(name)` */
+    search_name: string;
     role: Generated<Role>;
     created_at: Date;
   };

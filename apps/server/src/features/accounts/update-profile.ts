@@ -1,21 +1,16 @@
 import type { Input } from '@runclub/contract';
 import { UNKNOWN_NAME } from '@runclub/contract/features/accounts';
 import { type CallerContext, runInTransaction } from '../../context';
+import { saveRosterName } from './roster-name';
 
 async function saveDisplayName({ db, caller }: CallerContext, name: string): Promise<void> {
-  // Coaches see roster names, so a display name replaces one only where the roster had none.
-  await db
-    .updateTable('members')
-    .set({ name })
-    .where('id', '=', caller.id)
-    .where('name', '=', UNKNOWN_NAME)
-    .execute();
-  await db
-    .updateTable('athletes')
-    .set({ name })
-    .where('member_id', '=', caller.id)
-    .where('name', '=', UNKNOWN_NAME)
-    .execute();
+  const athlete = await db
+    .selectFrom('athletes')
+    .select('name')
+    .where('id', '=', caller.selfAthleteId)
+    .executeTakeFirstOrThrow();
+  // Coaches see roster names, so a display name replaces only one that may not be the adult's.
+  if (athlete.name === UNKNOWN_NAME) await saveRosterName(db, caller.id, name);
   await db
     .updateTable('users')
     .set({ display_name: name, has_chosen_name: true })

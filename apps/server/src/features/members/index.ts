@@ -2,6 +2,7 @@ import type { membersContract } from '@runclub/contract/features/members';
 import type { Handlers } from '../../http/handler';
 import { addMember } from './add-member';
 import { changeMemberEmail } from './change-member-email';
+import { countMembers } from './count-members';
 import { dismissSetupChecklist } from './dismiss-setup-checklist';
 import { exportMembers } from './export-members';
 import { getMember } from './get-member';
@@ -16,6 +17,7 @@ import { setMemberRole } from './set-member-role';
 
 export const memberHandlers: Handlers<typeof membersContract> = {
   listMembers,
+  countMembers,
   getMember,
   addMember,
   renameMember,

@@ -1,9 +1,13 @@
 import type { Input, Output } from '@runclub/contract';
+import { type RawBuilder, sql } from 'kysely';
 import { convertToClubTime } from '../../club-time';
 import type { Context } from '../../context';
-import { selectMemberName } from './store';
 
 const PAGE_SIZE = 50;
+
+function selectMemberName(idColumn: string): RawBuilder<string | null> {
+  return sql`(select name from members where members.id = ${sql.ref(idColumn)})`;
+}
 
 export async function listAdminLog(
   { db, settings }: Context,

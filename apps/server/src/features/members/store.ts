@@ -1,9 +1,8 @@
-import { UNKNOWN_NAME } from '@runclub/contract/features/accounts';
 import type { MemberSummary } from '@runclub/contract/features/members';
 import { addDays, type CalendarDate } from '@runclub/domain/calendar';
 import { getTrialExpiry } from '@runclub/domain/membership-schedule';
 import type { TrialBooking } from '@runclub/domain/trial';
-import { type RawBuilder, sql } from 'kysely';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { convertToClubTime } from '../../club-time';
 import type { Context } from '../../context';
 import { NotFound } from '../../http/refusal';
@@ -32,26 +31,17 @@ function selectTrial(): RawBuilder<{
     from memberships where member_id = members.id and status = 'trial')`;
 }
 
-/** The adult's name where it is known, else the roster's. Null if `idColumn` is. */
-export function selectMemberName(idColumn: string): RawBuilder<string | null> {
-  return sql`(
-    select coalesce(nullif(athletes.name, ${UNKNOWN_NAME}), named.name)
-    from members as named left join athletes on athletes.member_id = named.id
-    where named.id = ${sql.ref(idColumn)})`;
-}
-
-/** Every member, in no order, or only the one with `memberId`. */
+/** `condition` is on the `members` row. */
 export async function loadMembers(
   { db, settings }: Context,
-  memberId?: string,
+  condition: Expression<SqlBool>,
 ): Promise<MemberSummary[]> {
-  const query = db
+  const rows = await db
     .selectFrom('members')
     .leftJoin('users', 'users.id', 'members.id')
     .select([
       'members.id',
-      selectMemberName('members.id').$notNull().as('name'),
-      'members.name as rosterName',
+      'members.name',
       'users.display_name as displayName',
       'members.email',
       'members.role',
@@ -60,8 +50,10 @@ export async function loadMembers(
       'users.suspension_reason as suspensionReason',
       selectMembership().as('membership'),
       selectTrial().as('trial'),
-    ]);
-  const rows = await (memberId ? query.where('members.id', '=', memberId) : query).execute();
+    ])
+    .where(condition)
+    .orderBy('members.sort_key')
+    .execute();
 
   return rows.map(({ claimedAt, trial, ...member }) => {
     const trialExpiry =
@@ -90,7 +82,7 @@ export async function lockMember(transaction: Context, memberId: string): Promis
 }
 
 export async function loadMember(context: Context, memberId: string): Promise<MemberSummary> {
-  const [member] = await loadMembers(context, memberId);
+  const [member] = await loadMembers(context, sql`members.id = ${memberId}`);
   if (!member) throw new NotFound('member');
   return member;
 }

@@ -13,6 +13,7 @@ export interface MemberTables {
   members: {
     /** The club date of the latest invitation mail. */
     invited_on: CalendarDate | null;
+    sort_key: GeneratedAlways<string>;
   };
   club: {
     is_setup_dismissed: Generated<boolean>;

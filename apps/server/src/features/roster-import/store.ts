@@ -1,6 +1,7 @@
 import { coversAdult, getInitialStatus } from '@runclub/domain/membership';
 import type { ExistingMember } from '@runclub/domain/roster/changes';
 import type { RosterRow } from '@runclub/domain/roster/roster';
+import { normalizeSearchText } from '@runclub/domain/text';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { matchAny } from '../../db/expressions';
@@ -49,13 +50,14 @@ export async function saveMemberNames(db: Database, rows: RosterRow[]): Promise<
   const entries = rows.map(({ email, name, plan }) => ({
     email,
     name,
+    search_name: normalizeSearchText(name),
     is_athlete: coversAdult(plan),
   }));
   await sql`
     with renamed as (
-      update members set name = entry.name
+      update members set name = entry.name, search_name = entry.search_name
       from json_to_recordset(${JSON.stringify(entries)})
-        as entry (email text, name text, is_athlete boolean)
+        as entry (email text, name text, search_name text, is_athlete boolean)
       where members.email = entry.email
       returning members.id, entry.name, entry.is_athlete
     ),
@@ -85,6 +87,7 @@ export async function saveMemberships(db: Database, rows: RosterRow[]): Promise<
       as entry (email text, plan text, status text, renews_on date)
     join members using (email)
     on conflict (member_id) do update
-    set plan = excluded.plan, status = excluded.status, renews_on = excluded.renews_on
+    set plan = excluded.plan, status = excluded.status, renews_on = excluded.renews_on,
+        revision = memberships.revision + 1
     where memberships.status in ('trial', 'active')`.execute(db);
 }
