@@ -17,6 +17,8 @@ export const CHECK_IN_REFUSAL_CODES = [
 ] as const;
 type CheckInRefusal = RefusalReason<(typeof CHECK_IN_REFUSAL_CODES)[number]>;
 
+export const CONSENT_REQUIRED_MESSAGE = 'A guardian must first accept the current consent text';
+
 /** In order of precedence. */
 const COVERING_STATUSES = ['active', 'trial', 'pastDue'] as const;
 export type Coverage = (typeof COVERING_STATUSES)[number] | 'none';
@@ -67,7 +69,7 @@ export function checkWalkIn(
   }
   return athlete.hasCurrentConsent
     ? null
-    : { code: 'consentRequired', message: 'A guardian must first accept the current consent text' };
+    : { code: 'consentRequired', message: CONSENT_REQUIRED_MESSAGE };
 }
 
 /** A check-in that was tapped before the cancellation stands, even if it syncs afterwards. */

@@ -1,9 +1,9 @@
 import type { ClubAthlete, RosterEntry } from '@runclub/contract/features/attendance';
-import type { Coverage } from '@runclub/domain/attendance';
+import { CONSENT_REQUIRED_MESSAGE, type Coverage } from '@runclub/domain/attendance';
 import { parsePhoneNumber } from '@runclub/domain/phone';
 import Check from 'lucide-react-native/icons/check';
 import Phone from 'lucide-react-native/icons/phone';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { Linking, View } from 'react-native';
 import { useDevice } from '../../device/device';
@@ -11,7 +11,6 @@ import { Badge, type BadgeProps } from '../../ui/badge';
 import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { createThemedStyles, MIN_ROW_HEIGHT, radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -116,21 +115,27 @@ export function WalkInRow({
   athlete: ClubAthlete;
   onAdd: () => void;
 }): ReactNode {
-  return athlete.hasCurrentConsent ? (
-    <ListRow
-      icon={UserRoundPlus}
-      title={athlete.name}
-      subtitle="Add as a walk-in"
-      trailing={<CoverageBadge coverage={athlete.coverage} />}
-      onPress={onAdd}
-    />
-  ) : (
-    <ListRow
-      icon={UserRoundPlus}
-      title={athlete.name}
-      titleColor="muted"
-      subtitle="A guardian must first accept the current consent text"
-    />
+  const styles = useStyles();
+  const { name, coverage, hasCurrentConsent } = athlete;
+  return (
+    <Row style={styles.row}>
+      <Touchable disabled={!hasCurrentConsent} onPress={onAdd} style={styles.toggle}>
+        <View style={[styles.circle, styles.walkInCircle]}>
+          <Icon source={Plus} color={hasCurrentConsent ? 'accent' : 'muted'} />
+        </View>
+        <Column fill>
+          <Row gap="xs" wrap>
+            <Text variant="row" style={styles.name}>
+              {name}
+            </Text>
+            <CoverageBadge coverage={coverage} />
+          </Row>
+          <Text variant="detail" color="muted">
+            {hasCurrentConsent ? 'Add as a walk-in' : CONSENT_REQUIRED_MESSAGE}
+          </Text>
+        </Column>
+      </Touchable>
+    </Row>
   );
 }
 
@@ -157,5 +162,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.outline,
   },
+  walkInCircle: { borderColor: colors.mutedTint, backgroundColor: colors.mutedTint },
   checkedCircle: { borderColor: colors.success, backgroundColor: colors.success },
 }));

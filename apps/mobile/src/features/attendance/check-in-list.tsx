@@ -117,14 +117,14 @@ export function CheckInList({ practiceId, picker }: CheckInListProps): ReactNode
       renderRow={renderRow}
       sections={[{ athletes: booked }, { title: 'Not booked', athletes: notBooked }]}
     >
-      {picker ?? <PracticeCaption practice={practice} />}
+      {/* A search hides the caption and the tools, to leave room for results above the keyboard. */}
+      {!isSearching && (picker ?? <PracticeCaption practice={practice} />)}
       {practice.cancelled && <Banner tone="danger" message="This practice was cancelled." />}
       <HeadCount
         count={entries.filter(({ status }) => status === 'attended').length}
         total={entries.length}
         label="here"
       />
-      {/* A search hides the tools, to leave room for results above the keyboard. */}
       {!isSearching && <SessionTools practiceId={practiceId} />}
       <RosterSearch text={searchText} onChange={setSearchText} />
       {isSearching && !isClubLoaded && <QueryStatus query={search.query} />}

@@ -34,6 +34,7 @@ function GroupEditor({ query, roster, isPending }: LiveRoster & { roster: Roster
   const suggestGroups = useGroupSuggestion(roster);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
+  const hasAthletes = roster.entries.length > 0;
   const hasGroups = roster.groups.length > 0;
   const groups = listRosterGroups(roster);
   const rows = listGroupRows(groups);
@@ -81,8 +82,10 @@ function GroupEditor({ query, roster, isPending }: LiveRoster & { roster: Roster
   );
   const actions = (
     <Row>
-      <Button label="Add group" onPress={() => setSheet({ kind: 'name' })} />
-      {roster.entries.length > 0 && (
+      <Column fill={!hasAthletes}>
+        <Button label="Add group" onPress={() => setSheet({ kind: 'name' })} />
+      </Column>
+      {hasAthletes && (
         <Column fill>
           <Button
             label="Suggest groups"
