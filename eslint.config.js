@@ -25,7 +25,8 @@ export default defineConfig(
       ],
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      '@typescript-eslint/no-deprecated': 'error',
+      // react-native-draggable-flatlist still schedules through InteractionManager.
+      '@typescript-eslint/no-deprecated': ['error', { allow: ['setDeadline'] }],
       '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'always' }],
       '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',

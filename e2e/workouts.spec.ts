@@ -53,25 +53,40 @@ for (const [input, drag] of Object.entries({ mouse: dragWithMouse, touch: dragWi
   });
 }
 
-test('a second drag in a scrolled list lands where it is dropped', async ({ page, club }) => {
-  const steps = Array.from({ length: 20 }, (_, index) => ({
-    type: 'run',
-    reps: 1,
-    distanceM: 100 + index,
-    durationSec: null,
-    zone: 'rep',
-  }));
-  const workoutId = await club.addWorkout({ steps });
-  await openAs(page, await club.addUser({ role: 'coach' }), `/coach/workouts/${workoutId}`);
-  const handles = page.getByTestId('drag-handle');
-  const lastSteps = page.getByRole('button', { name: /^11[6-9] m/ });
-  await handles.nth(19).scrollIntoViewIfNeeded();
+test.describe('in a list longer than the screen', () => {
+  test.beforeEach(async ({ page, club }) => {
+    const steps = Array.from({ length: 20 }, (_, index) => ({
+      type: 'run',
+      reps: 1,
+      distanceM: 100 + index,
+      durationSec: null,
+      zone: 'rep',
+    }));
+    const workoutId = await club.addWorkout({ steps });
+    await openAs(page, await club.addUser({ role: 'coach' }), `/coach/workouts/${workoutId}`);
+  });
 
-  await dragWithMouse(handles.nth(16), handles.nth(19));
-  await expect(lastSteps).toHaveText([/117/, /118/, /119/, /116/]);
-  await dragWithMouse(handles.nth(19), handles.nth(17));
+  test('drags land where they are dropped after scrolling', async ({ page }) => {
+    const handles = page.getByTestId('drag-handle');
+    const middleSteps = page.getByRole('button', { name: /^11[2-5] m/ });
+    await handles.nth(13).scrollIntoViewIfNeeded();
 
-  await expect(lastSteps).toHaveText([/117/, /116/, /118/, /119/]);
+    await dragWithMouse(handles.nth(12), handles.nth(14));
+    await expect(middleSteps).toHaveText([/113/, /114/, /112/, /115/]);
+    await dragWithMouse(handles.nth(14), handles.nth(12));
+
+    await expect(middleSteps).toHaveText([/112/, /113/, /114/, /115/]);
+  });
+
+  test('a step that is held at the edge scrolls the list', async ({ page }) => {
+    await page.getByTestId('drag-handle').nth(3).hover();
+    const { width, height } = page.viewportSize();
+
+    await page.mouse.down();
+    await page.mouse.move(width / 2, height - 1, { steps: 20 });
+
+    await expect(page.getByLabel('Title')).not.toBeInViewport();
+  });
 });
 
 test('a coach copies last week', async ({ page, club }) => {

@@ -1,36 +1,15 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { lazy, type ReactElement, type ReactNode, Suspense, useEffect, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { DragHandle } from './drag-handle';
 import type DragListViewComponent from './drag-list-view';
-import { Icon } from './icon';
 import { getColumnStyle } from './screen';
 import { Skeleton } from './skeleton';
-import { createThemedStyles, MIN_TOUCH_SIZE, radius, space } from './theme';
+import { createThemedStyles, radius, space } from './theme';
 
 // The cast restores the type parameter, which React.lazy drops.
 const DragListView = lazy(() => import('./drag-list-view')) as typeof DragListViewComponent;
 
 const INITIAL_ROW_COUNT = 30;
-
-/** Without `touchAction`, a browser takes a touch on the handle for the start of a scroll. */
-const BROWSER_HANDLE_STYLE: object =
-  Platform.OS === 'web' ? { touchAction: 'none', cursor: 'grab' } : {};
-
-/** Hidden from screen readers and the keyboard, which move a row through its own controls. */
-function DragHandle({ onGrab }: { onGrab: () => void }): ReactNode {
-  const styles = useStyles();
-  return (
-    <View
-      aria-hidden
-      testID="drag-handle"
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={onGrab}
-      style={[styles.handle, BROWSER_HANDLE_STYLE]}
-    >
-      <Icon source={GripVertical} size={22} />
-    </View>
-  );
-}
 
 interface KeyedItem<Item> {
   key: string;
@@ -105,15 +84,17 @@ export function DragList<Item>({
       <DragListView
         data={rows}
         keyExtractor={({ key }) => key}
-        renderItem={({ item: row, drag, isActive }) => (
-          <View style={isActive && styles.held}>
-            {renderRow({
-              item: row.item,
-              index: rows.indexOf(row),
-              handle: <DragHandle onGrab={drag} />,
-            })}
-          </View>
-        )}
+        renderItem={({ item: row, drag, isActive }) => {
+          const index = rows.indexOf(row);
+          const handle = (
+            <DragHandle onGrab={drag} onCancel={() => finishDrag(rows, index, index)} />
+          );
+          return (
+            <View style={isActive && styles.held}>
+              {renderRow({ item: row.item, index, handle })}
+            </View>
+          );
+        }}
         onDragEnd={({ data, from, to }) => finishDrag(data, from, to)}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
@@ -127,13 +108,6 @@ export function DragList<Item>({
 
 const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1, paddingTop: space.sm, paddingBottom: space.xl },
-  handle: {
-    width: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   held: {
     overflow: 'hidden',
     borderRadius: radius.card,
