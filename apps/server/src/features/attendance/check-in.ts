@@ -11,7 +11,7 @@ import { type CallerContext, runInTransaction } from '../../context';
 import type { Database } from '../../db/database';
 import { NotFound, Refusal } from '../../http/refusal';
 import { selectCoveringMemberships } from '../bookings/candidates';
-import { lockPractices, lockPracticesAndMemberships } from '../bookings/locks';
+import { lockCoveringMemberships, lockPractices } from '../bookings/locks';
 import type { BookingKey } from '../bookings/store';
 import { fillOpenSpots } from '../waitlist/fill-open-spots';
 import { selectHasCurrentConsent, selectHasOwner, selectIsOverdue } from './store';
@@ -57,10 +57,10 @@ async function loadCheckInState(
 /** Throws unless the athlete may walk in. Returns the id of the trial that this counts against. */
 async function admitWalkIn(
   db: Database,
-  { practiceId, athleteId }: BookingKey,
+  athleteId: string,
   program: Program,
 ): Promise<string | null> {
-  await lockPracticesAndMemberships(db, { practiceIds: [practiceId], athleteIds: [athleteId] });
+  await lockCoveringMemberships(db, [athleteId]);
   const candidate = await db
     .selectFrom('athletes')
     .select([
@@ -94,7 +94,7 @@ async function checkInUnderLock(transaction: CallerContext, mark: Input<'checkIn
     if (refusal) throw new Refusal(refusal);
   }
   const isWalkIn = attended && !state.isAdmitted;
-  const trialId = isWalkIn ? await admitWalkIn(db, mark, state.program) : state.trialId;
+  const trialId = isWalkIn ? await admitWalkIn(db, athleteId, state.program) : state.trialId;
 
   // An untick is stored even without a booking, so that an earlier tick that syncs late loses.
   const columns = {

@@ -5,7 +5,7 @@ import { matchAny } from '../../db/expressions';
 import { fillOpenSpots } from '../waitlist/fill-open-spots';
 import { listWaitingAthleteIds } from '../waitlist/store';
 import { listFamilyAthleteIds, selectCandidates } from './candidates';
-import { lockPractices, lockPracticesAndMemberships } from './locks';
+import { lockCoveringMemberships, lockPractices } from './locks';
 
 /** The future practices that any of the athletes has booked or is waiting for. */
 async function listFuturePracticeIds(
@@ -38,11 +38,7 @@ async function lockFuturePractices(
   for (;;) {
     await lockPractices(db, practiceIds);
     const waitingIds = await listWaitingAthleteIds(db, practiceIds);
-    await lockPracticesAndMemberships(db, {
-      practiceIds,
-      athleteIds: [...athleteIds, ...waitingIds],
-      memberId,
-    });
+    await lockCoveringMemberships(db, [...athleteIds, ...waitingIds], memberId);
 
     const lockedIds = new Set(practiceIds);
     practiceIds = await listFuturePracticeIds(transaction, athleteIds);

@@ -7,7 +7,7 @@ import { precompileQuery } from '../../db/precompile-query';
 import { NotFound } from '../../http/refusal';
 import { selectSpotsLeft } from '../practices/store';
 import { selectCandidates } from './candidates';
-import { lockPractices, lockPracticesAndMemberships } from './locks';
+import { lockCoveringMemberships, lockPractices } from './locks';
 
 export interface BookingKey {
   practiceId: string;
@@ -89,7 +89,8 @@ export async function lockBookingAttempt(
   key: BookingKey,
 ): Promise<BookingState & { candidate: BookingCandidate }> {
   const { practiceId, athleteId } = key;
-  await lockPracticesAndMemberships(db, { practiceIds: [practiceId], athleteIds: [athleteId] });
+  await lockPractices(db, [practiceId]);
+  await lockCoveringMemberships(db, [athleteId]);
 
   const [state] = await queryBookingAttempt(db, practiceId, athleteId, caller.id);
   if (!state) throw new NotFound('practice');

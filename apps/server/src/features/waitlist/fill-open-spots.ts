@@ -3,7 +3,7 @@ import { formatPracticeLabel, type NoticePractice } from '@runclub/domain/practi
 import { isPromotionAutomatic, selectPromotions } from '@runclub/domain/waitlist';
 import type { Context } from '../../context';
 import { matchAny } from '../../db/expressions';
-import { lockPracticesAndMemberships } from '../bookings/locks';
+import { lockCoveringMemberships } from '../bookings/locks';
 import { holdSpot } from '../bookings/store';
 import { queuePracticeNotice } from '../notices/practice-notices';
 import { selectPracticeSummaries } from '../practices/store';
@@ -53,7 +53,7 @@ export async function fillOpenSpots(transaction: Context, practiceIds: string[])
   const { db, now } = transaction;
   const athleteIds = await listWaitingAthleteIds(db, practiceIds);
   if (athleteIds.length === 0) return;
-  await lockPracticesAndMemberships(db, { practiceIds, athleteIds });
+  await lockCoveringMemberships(db, athleteIds);
 
   const summaries = await selectPracticeSummaries(db)
     .where('id', '=', matchAny(practiceIds))
