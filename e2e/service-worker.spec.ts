@@ -43,16 +43,21 @@ function hidePage(page: Page) {
   });
 }
 
+/** If a request coincides with the switch, Chromium postpones it, so the timeout is long. */
+function expectNextRelease(page: Page) {
+  return expect(page.locator('body')).toHaveAttribute('data-release', 'next', { timeout: 60_000 });
+}
+
 function hasWaitingWorker(page: Page) {
   return page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null);
 }
 
-test('the app switches to a new release when it is next opened', async ({ page, webDirectory }) => {
+test('an untouched page switches to a new release by itself', async ({ page, webDirectory }) => {
   await publishRelease(webDirectory);
 
-  await page.goto('/');
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
 
-  await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
+  await expectNextRelease(page);
 });
 
 test('a new release waits until the typed text is gone', async ({ page, webDirectory }) => {
@@ -68,7 +73,7 @@ test('a new release waits until the typed text is gone', async ({ page, webDirec
   await expect(page.getByLabel('Email')).toHaveCount(0);
   expect(await hasWaitingWorker(page)).toBe(true);
   await hidePage(page);
-  await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
+  await expectNextRelease(page);
 });
 
 test('the server’s own addresses bypass the service worker', async ({ page }) => {

@@ -1,6 +1,9 @@
 /** Registers the service worker that opens the app offline, and switches to each new release. */
 import { millisecondsInHour } from 'date-fns/constants';
 
+/** Chromium postpones a switch of workers that coincides with requests, such as those at launch. */
+const LAUNCH_DELAY_MS = 2000;
+
 /** Returns a function that tells whether a reload would neither interrupt the user nor lose input. */
 function trackReloadSafety(): () => boolean {
   let hasInteracted = false;
@@ -52,6 +55,7 @@ async function followReleases(scriptUrl: string): Promise<void> {
     registration.update().catch(() => undefined);
   }
 
+  if (currentWorker) await new Promise((resolve) => setTimeout(resolve, LAUNCH_DELAY_MS));
   registration.addEventListener('updatefound', watchInstallation);
   serviceWorker.addEventListener('controllerchange', applyRelease);
   document.addEventListener('visibilitychange', checkForRelease);
