@@ -24,6 +24,11 @@ export function LoadError({
   error: unknown;
   onRetry: () => unknown;
 }): ReactNode {
+  if (error instanceof ApiError && (error.status === 400 || error.status === 404)) {
+    // A read's input comes from the address, so an invalid one means a broken link.
+    const message = error.status === 404 ? error.message : 'This link doesn’t lead anywhere';
+    return <EmptyState icon={CircleAlert} message={message} />;
+  }
   return (
     <EmptyState
       icon={isTransientError(error) ? CloudOff : CircleAlert}
