@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../backend/session';
-import { NoticeListener } from '../features/notices/notice-listener';
+import { NoticeProvider } from '../features/notices/notice-provider';
 import { Text } from '../ui/text';
 import { createThemedStyles, space, useIsWideWindow } from '../ui/theme';
 import { TabButtons } from './tab-buttons';
@@ -34,8 +34,7 @@ function SideRailLayout({ state, children }: LayoutProps): ReactNode {
         </View>
       )}
       <View role="main" style={styles.main}>
-        {children}
-        {account && tabsRoute && <NoticeListener />}
+        <NoticeProvider isSignedIn={Boolean(account && tabsRoute)}>{children}</NoticeProvider>
       </View>
     </View>
   );

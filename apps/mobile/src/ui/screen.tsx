@@ -1,6 +1,7 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext } from '@react-navigation/elements';
 import {
+  createContext,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -47,6 +48,9 @@ export function useRefreshControl(
   return <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />;
 }
 
+/** Shown between a screen's content and its footer, where it neither covers nor moves a control. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
 interface ScreenFrameProps extends PropsWithChildren {
   /** The main action, which stays above the keyboard and the home indicator. */
   footer?: ReactNode;
@@ -58,6 +62,7 @@ export function ScreenFrame({ children, footer }: ScreenFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext);
   const isAboveTabBar = useContext(TabBarLayoutContext) !== undefined;
+  const banner = useContext(ScreenBannerContext);
 
   return (
     <KeyboardAvoidingView
@@ -66,6 +71,7 @@ export function ScreenFrame({ children, footer }: ScreenFrameProps): ReactNode {
       style={[styles.page, { marginBottom: isAboveTabBar ? 0 : insets.bottom }]}
     >
       {children}
+      {banner}
       {footer ? (
         <View style={styles.footer}>
           <View style={[getColumnStyle(), styles.footerContent]}>{footer}</View>

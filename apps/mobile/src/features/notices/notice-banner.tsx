@@ -1,43 +1,52 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Notice } from '@runclub/contract/features/notices';
 import { formatNoticeBody } from '@runclub/domain/notice';
 import Bell from 'lucide-react-native/icons/bell';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { getColumnStyle } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { createThemedStyles, MIN_ROW_HEIGHT, radius, space } from '../../ui/theme';
+import { createThemedStyles, radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useOpenNotice } from './use-open-notice';
 
 interface NoticeBannerProps {
   notice: Notice;
-  onOpen: () => void;
   onDismiss: () => void;
 }
 
-/** Floats below the header, so that the back button stays reachable. */
-export function NoticeBanner({ notice, onOpen, onDismiss }: NoticeBannerProps): ReactNode {
+/** Every mounted screen renders it, and the focused one shows it. */
+export function NoticeBanner({ notice, onDismiss }: NoticeBannerProps): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const openNotice = useOpenNotice();
   const { title } = notice;
   const body = formatNoticeBody(notice);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${body}`), [title, body]);
+  useEffect(() => {
+    if (isFocused) AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
+  }, [isFocused, title, body]);
 
+  function handlePress(): void {
+    openNotice({ noticeId: notice.id, path: notice.path });
+    onDismiss();
+  }
+
+  if (!isFocused) return null;
   return (
-    <View style={[getColumnStyle(), styles.overlay, { top: insets.top + MIN_ROW_HEIGHT }]}>
+    <View style={[getColumnStyle(), styles.column]}>
       <Row role="status" aria-label="New notification" gap="none" style={styles.banner}>
-        <Touchable onPress={onOpen} style={styles.content}>
+        <Touchable onPress={handlePress} style={styles.content}>
           <Icon source={Bell} color="onAccent" />
           <Column fill>
-            <Text variant="label" color="onAccent" numberOfLines={2}>
+            <Text variant="label" color="onAccent" numberOfLines={1}>
               {title}
             </Text>
-            <Text variant="detail" color="onAccent" numberOfLines={3}>
+            <Text variant="detail" color="onAccent" numberOfLines={2}>
               {body}
             </Text>
           </Column>
@@ -49,12 +58,8 @@ export function NoticeBanner({ notice, onOpen, onDismiss }: NoticeBannerProps): 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  overlay: { position: 'absolute', pointerEvents: 'box-none' },
-  banner: {
-    borderRadius: radius.card,
-    backgroundColor: colors.accent,
-    boxShadow: `0 ${space.sm}px ${space.xl}px ${colors.scrim}`,
-  },
+  column: { paddingVertical: space.sm },
+  banner: { borderRadius: radius.card, backgroundColor: colors.accent },
   content: {
     flex: 1,
     flexDirection: 'row',

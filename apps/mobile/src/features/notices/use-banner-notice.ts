@@ -18,15 +18,19 @@ async function claimBanner(storage: KeyValueStore, createdAt: string): Promise<b
 }
 
 /** Polls for notices, and returns each new one for a few seconds. */
-export function useBannerNotice(): { notice: Notice | null; dismissBanner: () => void } {
+export function useBannerNotice(isEnabled: boolean): {
+  notice: Notice | null;
+  dismissBanner: () => void;
+} {
   const { storage } = useDevice();
   const queryClient = useQueryClient();
   const [visibleCreatedAt, setVisibleCreatedAt] = useState<string | null>(null);
   const { data } = useQuery({
     ...getQueryOptions(useApi(), 'getUnreadNotices', {}),
+    enabled: isEnabled,
     refetchInterval: POLL_INTERVAL_MS,
   });
-  const newest = data?.banner ?? null;
+  const newest = isEnabled && data ? data.banner : null;
   const createdAt = newest?.createdAt;
 
   useEffect(() => {

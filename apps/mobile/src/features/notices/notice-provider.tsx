@@ -1,19 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { getQueryKey } from '../../backend/query-options';
 import { useDevice } from '../../device/device';
+import { ScreenBannerContext } from '../../ui/screen';
 import { NoticeBanner } from './notice-banner';
 import { useBannerNotice } from './use-banner-notice';
 import { useOpenNotice } from './use-open-notice';
 import { usePushRegistration } from './use-push-registration';
 
-/** Mounted once while signed in, over the screens. */
-export function NoticeListener(): ReactNode {
+function PushListener(): ReactNode {
   const { push } = useDevice();
   const queryClient = useQueryClient();
-  const openNotice = useOpenNotice();
-  const openPush = useEffectEvent(openNotice);
-  const { notice, dismissBanner } = useBannerNotice();
+  const openPush = useEffectEvent(useOpenNotice());
   usePushRegistration();
 
   useEffect(() => {
@@ -25,15 +23,21 @@ export function NoticeListener(): ReactNode {
     });
   }, [push, queryClient]);
 
-  if (!notice) return null;
+  return null;
+}
+
+/** Handles pushes, and gives the screens the banner of each new notice. */
+export function NoticeProvider({
+  isSignedIn,
+  children,
+}: PropsWithChildren<{ isSignedIn: boolean }>): ReactNode {
+  const { notice, dismissBanner } = useBannerNotice(isSignedIn);
   return (
-    <NoticeBanner
-      notice={notice}
-      onDismiss={dismissBanner}
-      onOpen={() => {
-        dismissBanner();
-        openNotice({ noticeId: notice.id, path: notice.path });
-      }}
-    />
+    <ScreenBannerContext
+      value={notice && <NoticeBanner notice={notice} onDismiss={dismissBanner} />}
+    >
+      {children}
+      {isSignedIn && <PushListener />}
+    </ScreenBannerContext>
   );
 }
