@@ -3,6 +3,7 @@ import type { MessagePage } from '@runclub/contract/features/chat';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getQueryKey } from '../../backend/query-options';
 import { useApi } from '../../backend/session';
+import { isNotFoundError } from '../content/not-found';
 
 const OPEN_POLL_INTERVAL_MS = 2500;
 const CLOSED_POLL_INTERVAL_MS = 30_000;
@@ -27,7 +28,9 @@ export function useMessages(practiceId: string, limit: number): UseQueryResult<M
     placeholderData: (held) => (held?.thread.practiceId === practiceId ? held : undefined),
     subscribed: useIsFocused(),
     staleTime: 0,
-    refetchInterval: ({ state: { data } }) =>
-      data && data.thread.state !== 'open' ? CLOSED_POLL_INTERVAL_MS : OPEN_POLL_INTERVAL_MS,
+    refetchInterval({ state: { data, error } }) {
+      if (isNotFoundError(error)) return false;
+      return data && data.thread.state !== 'open' ? CLOSED_POLL_INTERVAL_MS : OPEN_POLL_INTERVAL_MS;
+    },
   });
 }

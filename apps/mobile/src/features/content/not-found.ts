@@ -1,6 +1,6 @@
 import { ApiError } from '@runclub/contract/errors';
 
-/** After this error a screen must not show cached content: it was deleted, hidden or blocked. */
+/** The content was deleted, hidden or blocked, or the id in its address is malformed. */
 export function isNotFoundError(error: unknown): boolean {
-  return error instanceof ApiError && error.code === 'notFound';
+  return error instanceof ApiError && ['notFound', 'invalidInput'].includes(error.code);
 }

@@ -3,6 +3,7 @@ import type { ContentType } from '@runclub/domain/content';
 import type { ReactNode } from 'react';
 import { ChoiceField, TextField } from '../../forms/fields';
 import { useBackendForm } from '../../forms/use-backend-form';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -21,7 +22,7 @@ export function ReportContentScreen({
 }: StaticScreenProps<{ targetType: ContentType; targetId: string }>): ReactNode {
   const { targetType, targetId } = route.params;
   const navigation = useNavigation();
-  const { control, submit, isSubmitting } = useBackendForm('report', {
+  const { control, formState, submit, isSubmitting } = useBackendForm('report', {
     defaultValues: { targetType, targetId, reason: '', details: '' },
     successMessage: 'Report sent to the coaches',
     onSuccess: () => navigation.goBack(),
@@ -33,6 +34,9 @@ export function ReportContentScreen({
         <Button variant="primary" label="Send report" isBusy={isSubmitting} onPress={submit} />
       }
     >
+      {(formState.errors.targetType ?? formState.errors.targetId) && (
+        <Banner tone="danger" message="This link is broken. Choose Report in the item’s menu." />
+      )}
       <Text color="muted">A coach will review it. The author is never told who reported.</Text>
       <ChoiceField control={control} name="reason" label="What’s wrong?" options={REASON_OPTIONS} />
       <TextField control={control} name="details" label="Details (optional)" multiline />
