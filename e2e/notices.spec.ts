@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { addBookedUser } from '@runclub/server/test/support/booking-actions';
-import { clickButton, expectAccessible, getVisibleText, openAs } from './support/actions';
+import { clickButton, getVisibleText, openAs } from './support/actions';
 import { test } from './support/fixtures';
 
 async function addUserWithCancellation(club) {

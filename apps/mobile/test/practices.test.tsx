@@ -236,3 +236,16 @@ test('a coach’s announcement shows on Home', async () => {
 
   expect(await screen.findByText('Bring a light')).toBeOnTheScreen();
 });
+
+test('Home shows earlier announcements after a tap on the latest', async () => {
+  const backend = createMemoryBackend();
+  backend.functions.createAnnouncement({ text: 'Singlets have arrived' });
+  backend.functions.createAnnouncement({ text: 'Bring a light' });
+  renderApp({ backend });
+  await screen.findByText('Bring a light');
+  expect(screen.queryByText('Singlets have arrived')).not.toBeOnTheScreen();
+
+  await pressControl(/Bring a light/);
+
+  expect(await screen.findByText('Singlets have arrived')).toBeOnTheScreen();
+});

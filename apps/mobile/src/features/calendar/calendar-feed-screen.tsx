@@ -53,7 +53,8 @@ function FeedAddress({ url }: { url: string }): ReactNode {
         <Column gap="xs">
           <Text variant="row">Your private address</Text>
           <Text variant="detail" color="muted">
-            For any calendar app that can add a calendar from a URL.
+            If Subscribe opens nothing, paste this where your calendar app adds a calendar from a
+            URL.
           </Text>
         </Column>
         <Text variant="detail" selectable>

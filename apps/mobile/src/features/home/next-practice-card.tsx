@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ScheduledPractice } from '@runclub/contract/features/practices';
-import { formatRelativeDay } from '@runclub/domain/date-format';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../backend/session';
@@ -14,6 +13,7 @@ import { Text } from '../../ui/text';
 import { radius, SchemeContext } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { TrackArtwork } from '../../ui/track-artwork';
+import { formatNearbyDay } from '../content/nearby-day';
 import { formatBookedChildren } from '../practices/practice-text';
 
 const ARTWORK_SIZE = 124;
@@ -39,7 +39,7 @@ function BookedPractice({ practice }: { practice: ScheduledPractice }): ReactNod
               {practice.time}
             </Text>
             <Text variant="row" color="accent">
-              {formatRelativeDay(practice.date, today)}
+              {formatNearbyDay(practice.date, today)}
             </Text>
           </Row>
         </Column>

@@ -83,6 +83,7 @@ export function AnnouncementDigest(): ReactNode {
   const announcements = useAnnouncements();
   const [latest, ...earlier] = announcements;
   if (!latest) return null;
+  const preview = latest.practice ? `${latest.practice.title}: ${latest.text}` : latest.text;
 
   return (
     <>
@@ -94,7 +95,7 @@ export function AnnouncementDigest(): ReactNode {
         <Icon source={Megaphone} color="accent" size={18} />
         <Column fill>
           <Text variant={isExpanded ? 'label' : 'detail'} numberOfLines={2}>
-            {isExpanded ? 'Announcements' : latest.text}
+            {isExpanded ? 'Announcements' : preview}
           </Text>
         </Column>
         {!isExpanded && earlier.length > 0 && (

@@ -9,14 +9,15 @@ import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { formatBookedChildren, getSpotsTone } from './practice-text';
 
+function formatSpotsLeft({ spotsLeft }: ScheduledPractice): string {
+  return spotsLeft === 0 ? 'Full' : `${spotsLeft} left`;
+}
+
 function getStatusBadge(practice: ScheduledPractice): BadgeProps {
   if (practice.cancelled) return { label: 'Cancelled', tone: 'danger' };
   if (practice.bookedAthleteIds.length > 0) return { label: 'Booked', tone: 'success' };
   if (practice.isWaitlisted) return { label: 'Waitlist', tone: 'warning' };
-  return {
-    label: practice.spotsLeft === 0 ? 'Full' : `${practice.spotsLeft} left`,
-    tone: getSpotsTone(practice),
-  };
+  return { label: formatSpotsLeft(practice), tone: getSpotsTone(practice) };
 }
 
 interface PracticeRowProps {
@@ -29,7 +30,9 @@ export function PracticeRow({ practice, showDay = false }: PracticeRowProps): Re
   const navigation = useNavigation();
   const { athletes } = useAccount();
   const prefix = showDay ? formatDay(practice.date) : PROGRAM_LABELS[practice.program];
-  const lines = [`${prefix} · ${practice.locationText}`, formatBookedChildren(practice, athletes)];
+  const showsOwnStatus = practice.bookedAthleteIds.length > 0 || practice.isWaitlisted;
+  const facts = [prefix, practice.locationText, showsOwnStatus && formatSpotsLeft(practice)];
+  const lines = [facts.filter(Boolean).join(' · '), formatBookedChildren(practice, athletes)];
 
   return (
     <ListRow
