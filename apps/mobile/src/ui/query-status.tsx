@@ -25,8 +25,9 @@ export function LoadError({
   onRetry: () => unknown;
 }): ReactNode {
   if (error instanceof ApiError && (error.status === 400 || error.status === 404)) {
-    // A read's input comes from the address, so an invalid one means a broken link.
-    const message = error.status === 404 ? error.message : 'This link doesn’t lead anywhere';
+    // Ids come from the screen's address, so an invalid one means a broken link.
+    const isBrokenLink = Object.keys(error.fields).some((path) => path.endsWith('Id'));
+    const message = isBrokenLink ? 'This link doesn’t lead anywhere' : getErrorMessage(error);
     return <EmptyState icon={CircleAlert} message={message} />;
   }
   return (
