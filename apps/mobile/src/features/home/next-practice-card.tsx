@@ -16,7 +16,7 @@ import { TrackArtwork } from '../../ui/track-artwork';
 import { formatNearbyDay } from '../content/nearby-day';
 import { formatBookedChildren } from '../practices/practice-text';
 
-const ARTWORK_SIZE = 124;
+const ARTWORK_SIZE = 96;
 
 function BookedPractice({ practice }: { practice: ScheduledPractice }): ReactNode {
   const navigation = useNavigation();

@@ -4,20 +4,28 @@ import { formatDay } from '@runclub/domain/date-format';
 import { PROGRAM_LABELS } from '@runclub/domain/practice';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../backend/session';
-import { Badge, type BadgeProps } from '../../ui/badge';
+import { Badge } from '../../ui/badge';
+import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { formatBookedChildren, getSpotsTone } from './practice-text';
 
-function formatSpotsLeft({ spotsLeft }: ScheduledPractice): string {
-  return spotsLeft === 0 ? 'Full' : `${spotsLeft} left`;
-}
+function PracticeStatus({ practice }: { practice: ScheduledPractice }): ReactNode {
+  if (practice.cancelled) return <Badge tone="danger" label="Cancelled" />;
 
-function getStatusBadge(practice: ScheduledPractice): BadgeProps {
-  if (practice.cancelled) return { label: 'Cancelled', tone: 'danger' };
-  if (practice.bookedAthleteIds.length > 0) return { label: 'Booked', tone: 'success' };
-  if (practice.isWaitlisted) return { label: 'Waitlist', tone: 'warning' };
-  return { label: formatSpotsLeft(practice), tone: getSpotsTone(practice) };
+  const spots = practice.spotsLeft === 0 ? 'Full' : `${practice.spotsLeft} left`;
+  const isBooked = practice.bookedAthleteIds.length > 0;
+  if (!isBooked && !practice.isWaitlisted)
+    return <Badge tone={getSpotsTone(practice)} label={spots} />;
+
+  return (
+    <Column gap="xs" align="center">
+      <Badge tone={isBooked ? 'success' : 'warning'} label={isBooked ? 'Booked' : 'Waitlist'} />
+      <Text variant="badge" color="muted">
+        {spots}
+      </Text>
+    </Column>
+  );
 }
 
 interface PracticeRowProps {
@@ -30,9 +38,7 @@ export function PracticeRow({ practice, showDay = false }: PracticeRowProps): Re
   const navigation = useNavigation();
   const { athletes } = useAccount();
   const prefix = showDay ? formatDay(practice.date) : PROGRAM_LABELS[practice.program];
-  const showsOwnStatus = practice.bookedAthleteIds.length > 0 || practice.isWaitlisted;
-  const facts = [prefix, practice.locationText, showsOwnStatus && formatSpotsLeft(practice)];
-  const lines = [facts.filter(Boolean).join(' · '), formatBookedChildren(practice, athletes)];
+  const lines = [`${prefix} · ${practice.locationText}`, formatBookedChildren(practice, athletes)];
 
   return (
     <ListRow
@@ -44,7 +50,7 @@ export function PracticeRow({ practice, showDay = false }: PracticeRowProps): Re
           {practice.time}
         </Text>
       }
-      trailing={<Badge {...getStatusBadge(practice)} />}
+      trailing={<PracticeStatus practice={practice} />}
       onPress={() => navigation.navigate('Practice', { practiceId: practice.id })}
     />
   );
