@@ -35,7 +35,11 @@ export function MembersScreen({
   const [search, setSearch] = useState('');
   const filter = MEMBER_FILTERS.find((name) => name === route.params?.filter) ?? 'all';
 
-  const { query, loadNextPage } = useBackendPages('listMembers', { search, filter });
+  const { query, loadNextPage } = useBackendPages(
+    'listMembers',
+    { search, filter },
+    { keepsPreviousPages: true },
+  );
   const members = query.data?.pages.flatMap((page) => page.members) ?? [];
   const countsQuery = useBackendQuery('countMembers', {});
   // The counts cover the whole club, so they would mislead beside a search.

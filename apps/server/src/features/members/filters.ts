@@ -10,7 +10,7 @@ function matchStatus(status: MembershipStatus): RawBuilder<SqlBool> {
 
 /** The domain derives a trial's end from its bookings, so SQL alone cannot select these members. */
 export async function listTrialEndingIds(context: Context): Promise<string[]> {
-  const members = await loadMembers(context, sql`${matchStatus('trial')} and ${selectIsClaimed()}`);
+  const members = await loadMembers(context, matchStatus('trial'));
   return members
     .filter(({ trialEndsOn }) => isTrialEnding(trialEndsOn, context.today))
     .map(({ id }) => id);
