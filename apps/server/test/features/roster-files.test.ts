@@ -277,6 +277,16 @@ describe('workbooks', () => {
   });
 });
 
+test.for(['', ' '])(
+  'line numbers hold through a long CRLF file (padding "%s")',
+  async (padding, { admin }) => {
+    const file = encodeFile(
+      `email,name,plan${padding}${'\r\n'.repeat(40_000)}ana@example.com,Ana,full`,
+    );
+    expect((await admin.call('previewRoster', file)).rows).toMatchObject([{ line: 40_001 }]);
+  },
+);
+
 describe('files that are refused whole', () => {
   test.for([
     ['an empty file', encodeFile(''), 'No email addresses'],
@@ -295,6 +305,11 @@ describe('files that are refused whole', () => {
   test.for([20_001, 100_000])('%i rows', async (rowCount, { admin }) => {
     const csv = `email,name,plan\n${'ana@example.com,Ana,full\n'.repeat(rowCount)}`;
     await expect(admin.call('previewRoster', encodeFile(csv))).rejects.toThrow('20,000 rows');
+  });
+
+  test('a row of a million cells', async ({ admin }) => {
+    const file = encodeFile(`email,name\nana@example.com,Ana${','.repeat(1_000_000)}`);
+    await expect(admin.call('previewRoster', file)).rejects.toThrow('Line 2 is too long');
   });
 
   test('more than 10 MB', async ({ admin }) => {

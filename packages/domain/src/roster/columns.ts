@@ -71,21 +71,16 @@ function findHeader(sample: SheetRecord[]): SheetRecord | null {
   );
 }
 
-/** Drops the header, its repetitions, and the title rows above it. */
-export function selectDataRecords(
-  records: SheetRecord[],
-  header: SheetRecord | null,
-): SheetRecord[] {
-  if (!header) return records;
-  return records.filter(({ line, cells }) =>
-    line < header.line
-      ? hasEmailCell(cells)
-      : cells.some((cell, index) => cell.trim() !== (header.cells[index] ?? '').trim()),
-  );
+/** False for the header, its repetitions, and the title rows above it. */
+export function isDataRecord({ line, cells }: SheetRecord, header: SheetRecord | null): boolean {
+  if (!header) return true;
+  return line < header.line
+    ? hasEmailCell(cells)
+    : cells.some((cell, index) => cell.trim() !== (header.cells[index] ?? '').trim());
 }
 
 function listColumns(header: SheetRecord | null, sample: SheetRecord[]): SheetColumn[] {
-  const dataRecords = selectDataRecords(sample, header);
+  const dataRecords = sample.filter((record) => isDataRecord(record, header));
   const columnCount = Math.max(0, ...sample.map(({ cells }) => cells.length));
   return Array.from({ length: columnCount }, (_, index) => ({
     index,

@@ -5,7 +5,6 @@ import { detectDateOrder, isAmbiguousDate } from '@runclub/domain/roster/dates';
 import {
   getPlanKey,
   listPlanQuestions,
-  parseEntry,
   type ResolvedRow,
   resolveEntry,
 } from '@runclub/domain/roster/entries';
@@ -47,10 +46,7 @@ export async function previewRoster(
   context: Context,
   input: Input<'previewRoster'>,
 ): Promise<RosterPreview> {
-  const { sheetNames, sheetName, layout, records } = await readRosterFile(input);
-  const mapping = { ...layout.mapping, ...input.mapping };
-  const parsedRecords = await mapInBatches(records, (record) => parseEntry(record, mapping));
-  const entries = parsedRecords.filter((entry) => entry !== null);
+  const { sheetNames, sheetName, columns, mapping, entries } = await readRosterFile(input);
 
   const detectedOrder = detectDateOrder(entries.map((entry) => entry.dateReadings));
   const ambiguousEntry = entries.find((entry) => isAmbiguousDate(entry.dateReadings));
@@ -67,7 +63,7 @@ export async function previewRoster(
     problems: [...problems, ...comparison.problems].sort((left, right) => left.line - right.line),
     sheetNames,
     sheetName,
-    columns: layout.columns.map(({ index, title, values }) => ({
+    columns: columns.map(({ index, title, values }) => ({
       index,
       title,
       example: values[0] ?? '',

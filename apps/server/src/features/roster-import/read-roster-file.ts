@@ -3,11 +3,12 @@ import type { Input } from '@runclub/contract';
 import {
   detectLayout,
   hasEmailCell,
-  SAMPLE_RECORD_COUNT,
-  selectDataRecords,
-  type SheetLayout,
+  isDataRecord,
+  type SheetColumn,
 } from '@runclub/domain/roster/columns';
+import { parseEntry, type RosterEntry } from '@runclub/domain/roster/entries';
 import {
+  type ColumnMapping,
   FILE_TOO_LARGE_MESSAGE,
   MAX_ROSTER_BYTES,
   MAX_ROSTER_COLUMNS,
@@ -17,16 +18,17 @@ import {
 import { Refusal } from '../../http/refusal';
 import { TooManyRows, UnreadableFile } from './file-refusals';
 import { readCsv } from './read-csv';
-import { readXlsx, type Sheet } from './read-xlsx';
+import { readXlsx } from './read-xlsx';
+import type { Sheet } from './sheet';
 
 const UNSUPPORTED_EXTENSIONS = ['.xls', '.xlsb', '.xlsm', '.ods', '.numbers', '.pdf', '.docx'];
 
 interface RosterFile {
   sheetNames: string[];
   sheetName: string;
-  layout: SheetLayout;
-  /** Excludes the header and the title rows. */
-  records: SheetRecord[];
+  columns: SheetColumn[];
+  mapping: ColumnMapping;
+  entries: RosterEntry[];
 }
 
 async function readSheets(fileName: string, bytes: Buffer): Promise<Sheet[]> {
@@ -40,13 +42,11 @@ async function readSheets(fileName: string, bytes: Buffer): Promise<Sheet[]> {
     );
   }
   if (extension === '.xlsx') return readXlsx(bytes);
-  return [{ name: fileName, records: await readCsv(bytes) }];
+  return [await readCsv(fileName, bytes)];
 }
 
-function sampleRecords({ records }: Sheet): SheetRecord[] {
-  return records
-    .slice(0, SAMPLE_RECORD_COUNT)
-    .map(({ line, cells }) => ({ line, cells: cells.slice(0, MAX_ROSTER_COLUMNS) }));
+function sampleRecords({ sample }: Sheet): SheetRecord[] {
+  return sample.map(({ line, cells }) => ({ line, cells: cells.slice(0, MAX_ROSTER_COLUMNS) }));
 }
 
 /** The sheets that hold email addresses. A cover sheet with one address sorts after the list. */
@@ -73,7 +73,18 @@ export async function readRosterFile(input: Input<'previewRoster'>): Promise<Ros
   }
 
   const layout = detectLayout(sampleRecords(sheet));
-  const records = selectDataRecords(sheet.records, layout.header);
-  if (records.length > MAX_ROSTER_ROWS) throw new TooManyRows();
-  return { sheetNames: sheets.map(({ name }) => name), sheetName: sheet.name, layout, records };
+  const mapping = { ...layout.mapping, ...input.mapping };
+  const parsedRecords = await sheet.mapRecords((record) =>
+    isDataRecord(record, layout.header) ? parseEntry(record, mapping) : null,
+  );
+  const entries = parsedRecords.filter((entry) => entry !== null);
+  if (entries.length > MAX_ROSTER_ROWS) throw new TooManyRows();
+
+  return {
+    sheetNames: sheets.map(({ name }) => name),
+    sheetName: sheet.name,
+    columns: layout.columns,
+    mapping,
+    entries,
+  };
 }

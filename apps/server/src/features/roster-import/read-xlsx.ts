@@ -1,15 +1,13 @@
 import { execFile, type ExecFileException } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { SAMPLE_RECORD_COUNT } from '@runclub/domain/roster/columns';
 import type { SheetRecord } from '@runclub/domain/roster/roster';
 import { unzipSync } from 'fflate';
+import { mapInBatches } from '../../batches';
 import { Refusal } from '../../http/refusal';
 import { UnreadableFile } from './file-refusals';
-
-export interface Sheet {
-  name: string;
-  records: SheetRecord[];
-}
+import type { Sheet } from './sheet';
 
 /** The build emits this script next to the server bundle. */
 const READER_PATH = fileURLToPath(new URL('./read-workbook.js', import.meta.url));
@@ -71,5 +69,10 @@ export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
   );
   reading.child.stdin?.on('error', ignoreBrokenPipe).end(bytes);
   const { stdout } = await reading.catch(rethrowReaderError);
-  return JSON.parse(stdout) as Sheet[];
+  const sheets = JSON.parse(stdout) as { name: string; records: SheetRecord[] }[];
+  return sheets.map(({ name, records }) => ({
+    name,
+    sample: records.slice(0, SAMPLE_RECORD_COUNT),
+    mapRecords: (convert) => mapInBatches(records, convert),
+  }));
 }
