@@ -7,6 +7,8 @@ import { renderPage } from './page-layout';
 import type { Payment } from './payment-store';
 import { describePurchase } from './settle-payment';
 
+const RETURN_LINK = `<a class="action primary" href="${MEMBERSHIP_PATH}">Back to the app</a>`;
+
 export function getPaymentPath(paymentId: string): string {
   return `/pay/${paymentId}`;
 }
@@ -57,9 +59,7 @@ function renderActions({ id, status, checkoutUrl, isInAppBrowser }: Payment): st
     return `<a class="action primary" href="${escapeHtml(checkoutUrl)}">Continue to secure payment</a>
       <a class="action" href="${getCancelPath(id)}">Not now</a>`;
   }
-  return isInAppBrowser
-    ? '<strong>Close this page to return to the app.</strong>'
-    : `<a class="action primary" href="${MEMBERSHIP_PATH}">Back to the app</a>`;
+  return isInAppBrowser ? '<strong>Close this page to return to the app.</strong>' : RETURN_LINK;
 }
 
 export function renderPaymentPage(clubName: string, payment: Payment): string {
@@ -67,5 +67,14 @@ export function renderPaymentPage(clubName: string, payment: Payment): string {
     ...describePayment(payment),
     eyebrow: clubName,
     actionsHtml: renderActions(payment),
+  });
+}
+
+export function renderMissingPaymentPage(clubName: string): string {
+  return renderPage({
+    eyebrow: clubName,
+    title: 'We couldn’t find that payment',
+    paragraphs: ['The link may be incomplete. You can start again from the app.'],
+    actionsHtml: RETURN_LINK,
   });
 }

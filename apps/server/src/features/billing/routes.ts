@@ -3,20 +3,19 @@ import { type Context, createContext, type Dependencies } from '../../context';
 import { InvalidInput, NotFound } from '../../http/refusal';
 import { getClub } from '../club/get-club';
 import { applyPaymentResult } from './apply-payment-result';
-import { getCancelPath, getPaymentPath, renderPaymentPage } from './payment-page';
+import {
+  getCancelPath,
+  getPaymentPath,
+  renderMissingPaymentPage,
+  renderPaymentPage,
+} from './payment-page';
 import { type Callback, InvalidCallbackError } from './payment-provider';
-import { findPayment, type Payment } from './payment-store';
+import { findPayment } from './payment-store';
 
 export const CALLBACK_PATH = '/pay/callback';
 
 interface PageRoute {
   Params: { paymentId: string };
-}
-
-async function loadPayment({ db }: Context, paymentId: string): Promise<Payment> {
-  const payment = await findPayment(db, paymentId);
-  if (!payment) throw new NotFound('payment');
-  return payment;
 }
 
 /** The member can return before the callback arrives, so the pages ask the provider themselves. */
@@ -26,8 +25,8 @@ async function syncCheckout(
   operation: 'getCheckout' | 'closeCheckout',
 ): Promise<void> {
   const provider = context.ports.payments;
-  const payment = await loadPayment(context, paymentId);
-  if (!provider || !payment.checkoutRef) return;
+  const payment = await findPayment(context.db, paymentId);
+  if (!provider || !payment?.checkoutRef) return;
   try {
     await applyPaymentResult(context, payment, await provider[operation](payment.checkoutRef));
   } catch (error) {
@@ -54,8 +53,15 @@ export function registerBillingRoutes(app: FastifyInstance, dependencies: Depend
     const context = createContext(dependencies);
     await syncCheckout(context, paymentId, 'getCheckout');
     const club = await getClub(context);
-    const page = renderPaymentPage(club.name, await loadPayment(context, paymentId));
-    return reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(page);
+    const payment = await findPayment(context.db, paymentId);
+    const page = payment
+      ? renderPaymentPage(club.name, payment)
+      : renderMissingPaymentPage(club.name);
+    return reply
+      .status(payment ? 200 : 404)
+      .type('text/html; charset=utf-8')
+      .header('cache-control', 'no-store')
+      .send(page);
   });
 
   // A GET, because the provider's page links here.
