@@ -1,8 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { MemberDetail } from '@runclub/contract/features/members';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
-import { useBackendMutation } from '../../backend/use-backend-mutation';
+import { getErrorMessage } from '../../backend/error-message';
+import { useApi } from '../../backend/session';
+import { useDevice } from '../../device/device';
 import { Button } from '../../ui/button';
 import { useDialog } from '../../ui/dialog';
 
@@ -27,7 +30,19 @@ function describeRemoval({ isClaimed, children }: MemberDetail): string {
 export function RemoveMemberButton({ member }: { member: MemberDetail }): ReactNode {
   const navigation = useNavigation();
   const dialog = useDialog();
-  const removal = useBackendMutation('removeMember', { successMessage: 'Member removed' });
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { showToast } = useDevice();
+  // useBackendMutation would first refetch this screen, whose member no longer exists.
+  const removal = useMutation({
+    mutationFn: () => api.call('removeMember', { memberId: member.id }),
+    async onSuccess() {
+      showToast({ kind: 'success', message: 'Member removed' });
+      await queryClient.invalidateQueries({ refetchType: 'none' });
+      navigation.dispatch(StackActions.popTo('Members', {}, { merge: true }));
+    },
+    onError: (error) => showToast({ kind: 'error', message: getErrorMessage(error) }),
+  });
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await dialog.confirm({
@@ -36,11 +51,7 @@ export function RemoveMemberButton({ member }: { member: MemberDetail }): ReactN
       confirmLabel: 'Remove for good',
       dismissLabel: 'Keep them',
     });
-    if (!isConfirmed) return;
-    removal.mutate(
-      { memberId: member.id },
-      { onSuccess: () => navigation.dispatch(StackActions.popTo('Members', {}, { merge: true })) },
-    );
+    if (isConfirmed) removal.mutate();
   }
 
   return (
