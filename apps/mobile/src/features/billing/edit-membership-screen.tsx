@@ -101,6 +101,12 @@ function EditMembershipForm({ memberId, billing }: MemberBillingProps): ReactNod
           onPress={() => setValue('renewsOn', null, { shouldDirty: true, shouldValidate: true })}
         />
       )}
+      {status === 'pastDue' && renewsOn !== null && renewsOn > today && (
+        <Banner
+          tone="warning"
+          message="A later date doesn’t end Past due. Choose Active to let them book."
+        />
+      )}
       {renewsOn && duePrice ? (
         <Banner
           tone="warning"

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useBackendMutation } from '../../backend/use-backend-mutation';
 import { useBackendQuery } from '../../backend/use-backend-query';
+import { useQuerySnapshot } from '../../backend/use-query-snapshot';
 import { ChoiceField, TextField } from '../../forms/fields';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { Banner } from '../../ui/banner';
@@ -105,6 +106,6 @@ function PricesForm({ priceList }: { priceList: PriceList }): ReactNode {
 }
 
 export function PricesScreen(): ReactNode {
-  const query = useBackendQuery('getPrices', {});
+  const query = useQuerySnapshot(useBackendQuery('getPrices', {}));
   return query.data ? <PricesForm priceList={query.data} /> : <Screen query={query} />;
 }
