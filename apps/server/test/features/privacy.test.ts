@@ -1,7 +1,9 @@
 import { readdir } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
-import { createSession } from '../../src/features/accounts/sessions';
+import { createSession, findCaller } from '../../src/features/accounts/sessions';
+import { setEmergencyPhone } from '../../src/features/families/set-emergency-phone';
+import { updateAthlete } from '../../src/features/families/update-athlete';
 import { ATHLETE_DATA_TABLES } from '../../src/features/privacy/erase-athletes';
 import { eraseMember } from '../../src/features/privacy/erase-member';
 import { findErasedEmails } from '../../src/features/privacy/erased-emails';
@@ -80,6 +82,27 @@ describe('deleting an account', () => {
       { id: subject.athleteId, kind: 'self', name: 'Former member', active: false },
       { id: subject.childId, kind: 'youth', name: 'Former member', active: false },
     ]);
+  });
+
+  test('is not undone by edits that were already authenticated', async ({ club }) => {
+    const parent = await club.addUser();
+    const athleteId = await club.addChild(parent);
+    const context = {
+      ...club.getContext(),
+      caller: await findCaller(club.getContext(), parent.token),
+    };
+    const input = {
+      athleteId,
+      name: 'Odile',
+      birthDate: '2016-05-04',
+      emergencyPhone: '212 555 0111',
+    };
+    await parent.call('deleteAccount');
+
+    await expect(updateAthlete(context, input)).rejects.toThrow('athlete');
+    await setEmergencyPhone(context, input);
+
+    expect(await searchTables(club, [input.emergencyPhone])).toEqual([]);
   });
 
   test('passes a future spot to the waitlist', async ({ club }) => {

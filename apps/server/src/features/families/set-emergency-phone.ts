@@ -8,6 +8,6 @@ export async function setEmergencyPhone(
   await db
     .updateTable('athletes')
     .set({ emergency_phone: emergencyPhone || null })
-    .where('id', '=', caller.selfAthleteId)
+    .where('member_id', '=', caller.id)
     .execute();
 }

@@ -1,8 +1,8 @@
 import type { Input } from '@runclub/contract';
 import { type CallerContext, runInTransaction } from '../../context';
-import { NotFound } from '../../http/refusal';
 import { assertOwnAthlete } from '../athletes/ownership';
 import { selectAthletes } from '../athletes/store';
+import { lockChild } from './guardianships';
 import { assertYouthBirthDate } from './validation';
 
 export async function updateAthlete(
@@ -11,12 +11,13 @@ export async function updateAthlete(
 ): Promise<void> {
   const { caller, today } = context;
   assertOwnAthlete(caller, athleteId);
-  const athlete = await selectAthletes(context.db, [athleteId]).executeTakeFirst();
-  if (athlete?.kind !== 'youth') throw new NotFound('athlete');
-  // A child who has turned 18 since they were added can still be edited.
-  if (birthDate !== athlete.birthDate) assertYouthBirthDate(birthDate, today);
-
   await runInTransaction(context, async ({ db }) => {
+    // Without the lock, a concurrent erasure would get the child's details written back.
+    await lockChild(db, athleteId);
+    const athlete = await selectAthletes(db, [athleteId]).executeTakeFirstOrThrow();
+    // A child who has turned 18 since they were added can still be edited.
+    if (birthDate !== athlete.birthDate) assertYouthBirthDate(birthDate, today);
+
     await db
       .updateTable('athletes')
       .set({ name, birth_date: birthDate, emergency_phone: emergencyPhone })
