@@ -17,13 +17,13 @@ export async function exportConsents({ db, today }: Context): Promise<ExportedFi
   const consents = await db
     .selectFrom('consents')
     .innerJoin('athletes', 'athletes.id', 'consents.athlete_id')
-    .innerJoin('users', 'users.id', 'consents.guardian_id')
+
     .innerJoin('members', 'members.id', 'consents.guardian_id')
     .innerJoin('consent_texts', 'consent_texts.version', 'consents.text_version')
     .select([
       'athletes.name',
       'athletes.birth_date',
-      'users.display_name',
+      'members.name as guardian_name',
       'members.email',
       'consents.text_version',
       'consents.accepted_at',
@@ -38,7 +38,7 @@ export async function exportConsents({ db, today }: Context): Promise<ExportedFi
   const rows = consents.map((consent) => [
     consent.name,
     consent.birth_date,
-    consent.display_name,
+    consent.guardian_name,
     consent.email,
     consent.text_version,
     consent.accepted_at.toISOString(),

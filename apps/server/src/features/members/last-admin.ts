@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { Refusal } from '../../http/refusal';
+import { listStaffIds } from '../accounts/staff';
 
 const LAST_ADMIN = {
   code: 'lastAdmin',
@@ -14,13 +15,6 @@ const LAST_ADMIN = {
  */
 export async function assertNotLastAdmin({ db }: Context, memberId: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended('last-admin', 0))`.execute(db);
-  const admins = await db
-    .selectFrom('members')
-    .innerJoin('users', 'users.id', 'members.id')
-    .select('members.id')
-    .where('members.role', '=', sql.lit('admin'))
-    .where('users.suspension_reason', 'is', null)
-    .limit(2)
-    .execute();
-  if (admins.length === 1 && admins[0]?.id === memberId) throw new Refusal(LAST_ADMIN);
+  const adminIds = await listStaffIds(db, 'admin');
+  if (adminIds.length === 1 && adminIds[0] === memberId) throw new Refusal(LAST_ADMIN);
 }
