@@ -206,6 +206,7 @@ describe('a new table that references a person', () => {
       'library_items.author_id',
       'payments.membership_id',
       'photos.owner_id',
+      'waitlist_entries.joined_by',
       'workouts.author_id',
     ]);
   });
