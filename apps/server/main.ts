@@ -5,8 +5,9 @@ import { createSmtpMailer } from './integrations/smtp-mailer';
 import { createStripePayments, stripeVariables } from './integrations/stripe-payments';
 import { systemClock } from './integrations/system-clock';
 import { appLinkVariables, registerAppLinks } from './src/app-links';
-import { checkConnection } from './src/db/connect';
+import { checkConnection, redactDatabaseUrl } from './src/db/connect';
 import { openDatabase } from './src/db/database';
+import { isDemoDatabase } from './src/db/demo-marker';
 import { registerWebApp } from './src/http/web-app';
 import { createLogger } from './src/log';
 import { createServer, exitWithError, listenUntilSignal } from './src/server';
@@ -17,6 +18,7 @@ import {
   hasProtocol,
   loadEnvironment,
   parseVariables,
+  StartupError,
 } from './src/settings';
 
 /** Relative to the bundle, apps/server/dist/main.js. */
@@ -39,9 +41,16 @@ async function main(): Promise<void> {
   const variables = parseVariables(productionVariables, loadEnvironment());
   const settings = createSettings(variables);
   await checkConnection(settings.databaseUrl);
+  const db = openDatabase(settings.databaseUrl);
+  if (await isDemoDatabase(db)) {
+    throw new StartupError(
+      `${redactDatabaseUrl(settings.databaseUrl)} holds the demo club of "npm run dev".\n` +
+        'Set DATABASE_URL to a new or empty database.',
+    );
+  }
 
   const app = await createServer({
-    db: openDatabase(settings.databaseUrl),
+    db,
     log: createLogger(),
     settings,
     ports: {

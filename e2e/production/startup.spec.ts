@@ -1,5 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
+import { claimDemoDatabase } from '@runclub/server/dev/demo-database';
 import { DEMO_EMAILS } from '@runclub/server/dev/demo/people';
 import { INBOX_PATH } from '@runclub/server/dev/inbox-page';
 import { test } from './fixtures';
@@ -45,6 +46,27 @@ test.describe('settings', () => {
     expect(await server.exitCode).toBe(1);
     expect(listReportedSettings(server.getOutput())).toEqual(Object.keys(invalidVariables).sort());
     expect(server.getOutput()).not.toContain('hunter2');
+  });
+
+  test('the dev server’s database is refused', async ({ deployment }) => {
+    await claimDemoDatabase(deployment.db, deployment.variables.DATABASE_URL);
+
+    await expect(deployment.startServer()).rejects.toThrow('holds the demo club of "npm run dev"');
+  });
+
+  test('a changed time zone keeps a practice’s wall-clock time', async ({
+    deployment,
+    records,
+  }) => {
+    await (await deployment.startServer()).stop('SIGTERM');
+    await records.addPractice({ time: '18:00' });
+
+    const server = await deployment.startServer({ CLUB_TIME_ZONE: 'UTC' });
+
+    const { practices } = await server.call(await records.addUser(), 'schedule');
+    expect(practices).toMatchObject([
+      { time: '18:00', startsAt: expect.stringContaining('T18:00') },
+    ]);
   });
 
   test('a port in use is reported in one line', async ({ deployment }) => {

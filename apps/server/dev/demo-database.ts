@@ -1,15 +1,14 @@
-/** A demo database is marked by the schema `demo`, which no migration creates. */
 import { sql } from 'kysely';
 import { type Context, runInTransaction } from '../src/context';
 import { redactDatabaseUrl } from '../src/db/connect';
 import type { Database } from '../src/db/database';
+import { DEMO_SCHEMA, isDemoDatabase } from '../src/db/demo-marker';
 import { StartupError } from '../src/settings';
 import { seedDemoClub } from './demo';
 
 /** Marks an empty database as a demo. Refuses any other: dev mail shows sign-in codes to anyone. */
 export async function claimDemoDatabase(db: Database, databaseUrl: string): Promise<void> {
-  const schemas = await db.introspection.getSchemas();
-  if (schemas.some((schema) => schema.name === 'demo')) return;
+  if (await isDemoDatabase(db)) return;
 
   const tables = await db.introspection.getTables();
   if (tables.length > 0) {
@@ -18,7 +17,7 @@ export async function claimDemoDatabase(db: Database, databaseUrl: string): Prom
         'Set DATABASE_URL to a new or empty database.',
     );
   }
-  await sql`create schema demo`.execute(db);
+  await db.schema.createSchema(DEMO_SCHEMA).execute();
 }
 
 export async function eraseDemoDatabase(db: Database): Promise<void> {

@@ -4,6 +4,7 @@ import { createApp } from './app';
 import { createContext, type Dependencies } from './context';
 import { migrateDatabase } from './db/migrate';
 import { initializeClub } from './features/club/initialize-club';
+import { applyTimeZone } from './features/practices/apply-time-zone';
 import { registerConnectionDraining } from './http/connection-draining';
 import { startJobRunner } from './jobs/runner';
 import { StartupError } from './settings';
@@ -18,7 +19,9 @@ export async function createServer(dependencies: Dependencies): Promise<FastifyI
     throw new StartupError(`MEDIA_DIR cannot be created: ${error.message}`);
   });
   await migrateDatabase(settings.databaseUrl);
-  await initializeClub(createContext(dependencies));
+  const context = createContext(dependencies);
+  await initializeClub(context);
+  await applyTimeZone(context);
 
   const app = await createApp(dependencies);
   registerConnectionDraining(app);
