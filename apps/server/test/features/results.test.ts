@@ -40,7 +40,14 @@ describe('results', () => {
   ])('%i s after 1500 s has isNewRecord %s', async ([timeSec, isNewRecord], { club }) => {
     const user = await club.addUser();
     await addResult(user);
-    expect(await addResult(user, { timeSec })).toMatchObject({ isNewRecord });
+    expect(await addResult(user, { timeSec, date: '2027-02-27' })).toMatchObject({ isNewRecord });
+  });
+
+  test('a retry stores one result, also while the first call is in flight', async ({ club }) => {
+    const user = await club.addUser();
+    const [first, retry] = await Promise.all([addResult(user), addResult(user)]);
+    expect(retry.id).toBe(first.id);
+    expect((await getHistory(user)).progress).toHaveLength(1);
   });
 
   test('a tie leaves the record with the earlier result', async ({ club }) => {

@@ -1,7 +1,7 @@
 import type { Input, Output } from '@runclub/contract';
 import { type CallerContext, runInTransaction } from '../../context';
 import { assertActive, loadVisibleAthlete } from '../athletes/ownership';
-import { insertResult, savePaceTimes } from './store';
+import { recordResult, savePaceTimes } from './store';
 import { assertValidDate } from './validation';
 
 export async function addResult(
@@ -13,6 +13,6 @@ export async function addResult(
   return runInTransaction(context, async (transaction) => {
     assertActive(await loadVisibleAthlete(transaction, result.athleteId));
     if (result.updatePaces) await savePaceTimes(transaction.db, [result]);
-    return insertResult(transaction, result);
+    return recordResult(transaction, result);
   });
 }

@@ -3,10 +3,9 @@ import type { CalendarDate } from '@runclub/domain/calendar';
 import { checkResult } from '@runclub/domain/race-time';
 import { sql } from 'kysely';
 import { type Context, runInTransaction } from '../../context';
-import type { Database } from '../../db/database';
 import { matchAny } from '../../db/expressions';
 import { InvalidInput, NotFound, Refusal } from '../../http/refusal';
-import { type AthleteTime, savePaceTimes } from './store';
+import { type AthleteTime, lockActiveAthletes, savePaceTimes } from './store';
 
 /** The validated times of `entries`, without those that remove a result. */
 function parseTimes({ entries, distance, updatePaces }: Input<'saveTimeTrial'>): AthleteTime[] {
@@ -33,19 +32,6 @@ async function loadRaceDate({ db, today }: Context, practiceId: string): Promise
     throw new Refusal({ code: 'practiceInFuture', message });
   }
   return practice.date;
-}
-
-/** Locks by id, so that two coaches who save the same athletes cannot deadlock. */
-async function lockActiveAthletes(db: Database, athleteIds: string[]): Promise<void> {
-  const athletes = await db
-    .selectFrom('athletes')
-    .select('id')
-    .where('id', '=', matchAny(athleteIds))
-    .where('active', '=', true)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  if (athletes.length < athleteIds.length) throw new NotFound('athlete');
 }
 
 /** Idempotent: an athlete has one result for each practice, and saving again corrects it. */

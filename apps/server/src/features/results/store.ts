@@ -4,6 +4,7 @@ import { type DatedRaceTime, isNewRecord, type ResultSource } from '@runclub/dom
 import { type RawBuilder, sql } from 'kysely';
 import type { Caller, CallerContext } from '../../context';
 import type { Database } from '../../db/database';
+import { matchAny } from '../../db/expressions';
 import { NotFound } from '../../http/refusal';
 import { canSeeAthlete } from '../athletes/ownership';
 
@@ -11,14 +12,47 @@ export interface AthleteTime extends RaceTime {
   athleteId: string;
 }
 
+type AthleteResult = AthleteTime & DatedRaceTime;
+
 export function getResultSource(caller: Caller, athleteId: string): ResultSource {
   return caller.athleteIds.includes(athleteId) ? 'self' : 'coach';
 }
 
-export async function insertResult(
+/** Locks by id, so that two coaches who save the same athletes cannot deadlock. */
+export async function lockActiveAthletes(db: Database, athleteIds: string[]): Promise<void> {
+  const athletes = await db
+    .selectFrom('athletes')
+    .select('id')
+    .where('id', '=', matchAny(athleteIds))
+    .where('active', '=', true)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  if (athletes.length < athleteIds.length) throw new NotFound('athlete');
+}
+
+async function findResultId(
+  db: Database,
+  { athleteId, distance, timeSec, date }: AthleteResult,
+): Promise<string | undefined> {
+  const row = await db
+    .selectFrom('results')
+    .select('id')
+    .where((eb) => eb.and({ athlete_id: athleteId, distance, time_sec: timeSec, date }))
+    .executeTakeFirst();
+  return row?.id;
+}
+
+/** Idempotent: a retry, or a second person's entry of the same race, returns the stored result. */
+export async function recordResult(
   { db, caller }: CallerContext,
-  { athleteId, distance, timeSec, date }: AthleteTime & DatedRaceTime,
+  result: AthleteResult,
 ): Promise<{ id: string; isNewRecord: boolean }> {
+  const { athleteId, distance, timeSec, date } = result;
+  await lockActiveAthletes(db, [athleteId]);
+  const existingId = await findResultId(db, result);
+  if (existingId) return { id: existingId, isNewRecord: false };
+
   const source = getResultSource(caller, athleteId);
   const { id, previousBestSec } = await db
     .insertInto('results')
