@@ -6,7 +6,6 @@ import Timer from 'lucide-react-native/icons/timer';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { useBackendQuery } from '../../backend/use-backend-query';
 import { useToday } from '../../backend/use-club-clock';
 import { useDevice } from '../../device/device';
 import { Banner } from '../../ui/banner';
@@ -19,6 +18,7 @@ import { Column } from '../../ui/layout';
 import type { QueryState } from '../../ui/query-status';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useRoster } from '../attendance/use-roster';
 import { DistanceChips, TIME_ENTRY_HINT } from './race-time-fields';
 import { TimeTrialRow } from './time-trial-row';
 import { useTimeTrial } from './use-time-trial';
@@ -112,8 +112,7 @@ export function TimeTrialScreen({ route }: StaticScreenProps<{ practiceId: strin
   const { practiceId } = route.params;
   const navigation = useNavigation();
   const today = useToday();
-  const query = useBackendQuery('roster', { practiceId });
-  const roster = query.data;
+  const { query, roster } = useRoster(practiceId);
 
   if (!roster) return <Screen query={query} skeletonHeights={[56, 72, 320]} />;
   if (roster.practice.date > today) {
