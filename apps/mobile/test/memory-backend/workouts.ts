@@ -14,7 +14,7 @@ export function createWorkoutFunctions(store: Store): MemoryFunctions {
 
   function saveWorkout({ workoutId = createId(++lastIdIndex), practiceIds = [], ...fields }) {
     deleteWorkout({ workoutId });
-    store.workouts.push({ ...fields, id: workoutId, program: null });
+    store.workouts.push({ program: null, ...fields, id: workoutId });
     for (const practiceId of practiceIds) workoutIdsByPractice.set(practiceId, workoutId);
     return { id: workoutId };
   }
@@ -47,8 +47,8 @@ export function createWorkoutFunctions(store: Store): MemoryFunctions {
       void workoutIdsByPractice.set(practiceId, workoutId),
     copyPreviousWeek({ weekStart }) {
       const originals = listWorkouts(addDays(weekStart, -7));
-      for (const { title, steps, date } of originals) {
-        saveWorkout({ title, steps, weekStart, date: date && addDays(date, 7) });
+      for (const { title, steps, date, program } of originals) {
+        saveWorkout({ title, steps, program, weekStart, date: date && addDays(date, 7) });
       }
       return { copiedCount: originals.length };
     },

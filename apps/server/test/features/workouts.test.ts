@@ -79,6 +79,20 @@ describe('saving a workout', () => {
     });
   });
 
+  test('limits it to a program without giving it a practice', async ({ club }) => {
+    const coach = await club.addUser({ role: 'coach' });
+    await coach.call('saveWorkout', { ...WORKOUT, program: 'youth' });
+    expect(await listTitles(await club.addUser())).toEqual([]);
+  });
+
+  test('keeps the youth workout that it replaces from adults', async ({ club }) => {
+    const coach = await club.addUser({ role: 'coach' });
+    const practiceIds = [await club.addPractice({ program: 'youth' })];
+    await coach.call('saveWorkout', { ...WORKOUT, practiceIds });
+    await coach.call('saveWorkout', { ...WORKOUT, practiceIds, title: 'Relays' });
+    expect(await listTitles(await club.addUser())).toEqual([]);
+  });
+
   test('writes nothing when a practice does not exist', async ({ club }) => {
     const coach = await club.addUser({ role: 'coach' });
     await expect(
@@ -158,6 +172,15 @@ describe('copying the previous week', () => {
     await coach.call('saveWorkout', { ...WORKOUT, practiceIds: [nextPracticeId] });
     await coach.call('copyPreviousWeek', { weekStart });
     expect(await getPracticeWorkout(coach, nextPracticeId)).toMatchObject({ title: '400s' });
+  });
+
+  test('keeps a youth workout from adults when no practice takes the copy', async ({ club }) => {
+    const date = '2027-03-02';
+    await club.addWorkout({ date, practiceId: await club.addPractice({ date, program: 'youth' }) });
+    const coach = await club.addUser({ role: 'coach' });
+
+    expect(await coach.call('copyPreviousWeek', { weekStart })).toEqual({ copiedCount: 1 });
+    expect(await listTitles(await club.addUser())).toEqual([]);
   });
 
   test('copies once when it is called twice at once', async ({ club }) => {

@@ -1,6 +1,6 @@
 import type { CalendarDate, WallTime } from '@runclub/domain/calendar';
 import { ZONES } from '@runclub/domain/paces';
-import type { Program } from '@runclub/domain/practice';
+import { type Program, PROGRAMS } from '@runclub/domain/practice';
 import {
   MAX_STEP_COUNT,
   MAX_STEP_DISTANCE_M,
@@ -21,7 +21,7 @@ export interface Workout {
   /** Null for a workout that can be run on any day of its week. */
   date: CalendarDate | null;
   steps: WorkoutStep[];
-  /** The program that all of its practices belong to. Null for a workout that is for everyone. */
+  /** That of all its practices or, without any, the coach's choice. Null means everyone. */
   program: Program | null;
 }
 
@@ -94,6 +94,8 @@ export const workoutsContract = {
         .min(1, 'Add at least one step')
         .max(MAX_STEP_COUNT),
       practiceIds: array(id()).required().max(MAX_ASSIGNED_PRACTICES),
+      /** Applies only if `practiceIds` is empty. Null or absent means everyone. */
+      program: choice(PROGRAMS).nullable().optional(),
     }),
     output: declareOutput<{ id: string }>(),
   },

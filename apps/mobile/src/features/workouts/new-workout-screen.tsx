@@ -36,6 +36,7 @@ export function NewWorkoutScreen({
         weekStart,
         date: practice?.date ?? null,
         practiceIds: practice ? [practice.id] : [],
+        program: source.data?.program ?? null,
       }}
     />
   );

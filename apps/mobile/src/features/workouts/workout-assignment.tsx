@@ -1,6 +1,7 @@
 import type { Input } from '@runclub/contract';
 import type { PlannedPractice } from '@runclub/contract/features/workouts';
 import { addDays, type CalendarDate, countDaysBetween } from '@runclub/domain/calendar';
+import { PROGRAM_LABELS } from '@runclub/domain/practice';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useBackendQuery } from '../../backend/use-backend-query';
@@ -8,12 +9,15 @@ import { ListCard } from '../../ui/card';
 import { Chips } from '../../ui/chips';
 import { Field } from '../../ui/field';
 import { ListRow } from '../../ui/list-row';
-import type { Option } from '../../ui/option';
+import { listOptions, type Option } from '../../ui/option';
 import { QueryStatus } from '../../ui/query-status';
 import { Section } from '../../ui/section';
 import { SelectionMark } from '../../ui/selection-mark';
 import { WeekSwitcher } from './week-switcher';
 import { formatPracticeStart } from './workout-text';
+
+const EVERYONE = 'everyone';
+const AUDIENCE_OPTIONS = listOptions({ [EVERYONE]: 'Everyone', ...PROGRAM_LABELS });
 
 const ANY_DAY = 'anyDay';
 const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
@@ -32,11 +36,12 @@ interface WorkoutAssignmentProps {
   workoutId: string | undefined;
 }
 
-/** The fields that give a workout its week, day and practices. */
+/** The fields that give a workout its week, day, practices and audience. */
 export function WorkoutAssignment({ control, workoutId }: WorkoutAssignmentProps): ReactNode {
   const weekStart = useController({ control, name: 'weekStart' }).field;
   const date = useController({ control, name: 'date' }).field;
   const practiceIds = useController({ control, name: 'practiceIds' }).field;
+  const program = useController({ control, name: 'program' }).field;
   const query = useBackendQuery('getWeekPlan', { weekStart: weekStart.value });
 
   function changeWeek(newWeekStart: CalendarDate): void {
@@ -85,10 +90,18 @@ export function WorkoutAssignment({ control, workoutId }: WorkoutAssignmentProps
       </Section>
       <Section title="Practices">
         <QueryStatus query={query} />
-        <Field hint="With no practice, the workout is in everyone’s week.">
-          <ListCard>{query.data?.practices.map(renderPractice)}</ListCard>
-        </Field>
+        <ListCard>{query.data?.practices.map(renderPractice)}</ListCard>
       </Section>
+      {practiceIds.value.length === 0 && (
+        <Field label="Show to" hint="With no practice, the workout is in their week.">
+          <Chips
+            label="Show to"
+            options={AUDIENCE_OPTIONS}
+            value={program.value ?? EVERYONE}
+            onChange={(value) => program.onChange(value === EVERYONE ? null : value)}
+          />
+        </Field>
+      )}
     </>
   );
 }

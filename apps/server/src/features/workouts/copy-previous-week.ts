@@ -7,12 +7,19 @@ import { type CallerContext, runInTransaction } from '../../context';
 import type { Database } from '../../db/database';
 import { selectWeekWorkouts } from './store';
 
-interface WorkoutCopy extends Pick<Workout, 'id' | 'title' | 'date' | 'steps'> {
+interface WorkoutCopy extends Omit<Workout, 'weekStart'> {
   originalId: string;
 }
 
-function createCopy({ id, title, date, steps }: Workout): WorkoutCopy {
-  return { id: randomUUID(), originalId: id, title, date: date && addDays(date, 7), steps };
+function createCopy({ id, title, date, steps, program }: Workout): WorkoutCopy {
+  return {
+    id: randomUUID(),
+    originalId: id,
+    title,
+    date: date && addDays(date, 7),
+    steps,
+    program,
+  };
 }
 
 /** Gives each copy to the practices that repeat its original's a week later and have no workout. */
@@ -56,12 +63,13 @@ export function copyPreviousWeek(
     await db
       .insertInto('workouts')
       .values(
-        copies.map(({ id, title, date, steps }) => ({
+        copies.map(({ id, title, date, steps, program }) => ({
           id,
           title,
           week_start: weekStart,
           date,
           steps: JSON.stringify(steps),
+          default_program: program,
           author_id: caller.id,
         })),
       )

@@ -8,10 +8,13 @@ import type { Database, Tables } from '../../db/database';
 
 const ADULT_PLANS = PLANS.filter(coversAdult);
 
-const WORKOUT_PROGRAM = sql<Program | null>`(
-  select min(assigned.program) from practices as assigned
-  where assigned.workout_id = workouts.id
-  having count(distinct assigned.program) = 1)`;
+/** Of the `workouts` row in scope. Null if it is for everyone. */
+export const WORKOUT_PROGRAM = sql<Program | null>`(
+  select case count(distinct assigned.program)
+    when 0 then workouts.default_program
+    when 1 then min(assigned.program)
+  end
+  from practices as assigned where assigned.workout_id = workouts.id)`;
 
 type WorkoutQuery = SelectQueryBuilder<Tables, 'workouts', Workout>;
 

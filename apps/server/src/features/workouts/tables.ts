@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@runclub/domain/calendar';
+import type { Program } from '@runclub/domain/practice';
 import type { WorkoutStep } from '@runclub/domain/workout';
 import type { Generated, JSONColumnType } from 'kysely';
 
@@ -9,6 +10,7 @@ export interface WorkoutTables {
     week_start: CalendarDate;
     date: CalendarDate | null;
     steps: JSONColumnType<WorkoutStep[]>;
+    default_program: Program | null;
     author_id: string | null;
   };
 }
