@@ -1,17 +1,17 @@
 import { type CalendarDate, countDaysBetween } from '@runclub/domain/calendar';
 import { formatShortDate } from '@runclub/domain/date-format';
 import { formatDuration } from '@runclub/domain/duration';
-import { lazy, type ReactNode, Suspense, useState } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from './banner';
 import { createCountAxis, createTimeAxis } from './chart-axis';
 import type { Plot } from './chart-view';
 import { Row } from './layout';
+import { createLazyComponentHook } from './lazy-component';
 import { Text } from './text';
 import { space } from './theme';
 
-const ChartView = lazy(() => import('./chart-view'));
+const useChartView = createLazyComponentHook(() => import('./chart-view'));
 
 const PLOT_HEIGHT = 150;
 
@@ -28,6 +28,7 @@ function ChartFrame({
   plot,
   axisLabels,
 }: ChartProps & { plot: Plot; axisLabels: string[] }): ReactNode {
+  const { component: ChartView, hasFailed } = useChartView();
   const [width, setWidth] = useState(0);
   const endDates = [...new Set([points[0]?.date, points.at(-1)?.date])];
 
@@ -38,13 +39,10 @@ function ChartFrame({
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         style={styles.plot}
       >
-        <ErrorBoundary fallback={<Banner message="The chart didn’t load. Reload to see it." />}>
-          <Suspense>
-            {width > 0 && (
-              <ChartView plot={plot} axisLabels={axisLabels} width={width} height={PLOT_HEIGHT} />
-            )}
-          </Suspense>
-        </ErrorBoundary>
+        {hasFailed && <Banner message="The chart didn’t load. It needs a connection." />}
+        {ChartView && width > 0 && (
+          <ChartView plot={plot} axisLabels={axisLabels} width={width} height={PLOT_HEIGHT} />
+        )}
       </View>
       <Row justify={endDates.length > 1 ? 'space-between' : 'center'} style={styles.dates}>
         {endDates.map((date) => (

@@ -21,15 +21,19 @@ const BROWSER_SCROLL_PROPS: object = {
 const INTERACTION_DEADLINE_MS = 50;
 if (Platform.OS === 'web') InteractionManager.setDeadline(INTERACTION_DEADLINE_MS);
 
-/** A move counts only once the row has settled, which takes the default spring over a second. */
-const DROP_SPRING = { mass: 0.5, stiffness: 600, damping: 35, energyThreshold: 1e-3 };
+/**
+ * A move counts only once the row has settled, which takes the default spring over a second. On a
+ * phone, a row keeps the offset of its last frame, which `energyThreshold` holds below one pixel.
+ */
+const DROP_SPRING = { mass: 0.5, stiffness: 600, damping: 35, energyThreshold: 1e-5 };
 
 export default function DragListView<Item>(props: DraggableFlatListProps<Item>): ReactNode {
   const translationRef = useRef<SharedValue<number>>(null);
 
-  function clearTranslation(): void {
+  function beginDrag(index: number): void {
     // A swipe that held no row leaves its translation behind, and a tapped row would then stay held.
     translationRef.current?.set(0);
+    props.onDragBegin?.(index);
   }
 
   return (
@@ -41,7 +45,7 @@ export default function DragListView<Item>(props: DraggableFlatListProps<Item>):
         onAnimValInit={({ touchTranslate }) => {
           translationRef.current = touchTranslate;
         }}
-        onDragBegin={clearTranslation}
+        onDragBegin={beginDrag}
         animationConfig={DROP_SPRING}
         containerStyle={styles.fill}
       />

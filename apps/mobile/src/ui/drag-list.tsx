@@ -1,13 +1,12 @@
-import { lazy, type ReactElement, type ReactNode, Suspense, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { DragHandle } from './drag-handle';
-import type DragListViewComponent from './drag-list-view';
+import { createLazyComponentHook } from './lazy-component';
 import { getColumnStyle } from './screen';
 import { Skeleton } from './skeleton';
 import { createThemedStyles, radius, space } from './theme';
 
-// The cast restores the type parameter, which React.lazy drops.
-const DragListView = lazy(() => import('./drag-list-view')) as typeof DragListViewComponent;
+const useDragListView = createLazyComponentHook(() => import('./drag-list-view'));
 
 const INITIAL_ROW_COUNT = 30;
 
@@ -46,7 +45,10 @@ interface DragListProps<Item> {
   footer?: ReactElement;
 }
 
-/** A scrolling list whose rows are reordered by a handle. It fills a ScreenFrame. */
+/**
+ * A scrolling list whose rows are reordered by a handle. It fills a ScreenFrame.
+ * If the drag library cannot be downloaded, the rows show without handles.
+ */
 export function DragList<Item>({
   items,
   getKey,
@@ -56,6 +58,8 @@ export function DragList<Item>({
   footer,
 }: DragListProps<Item>): ReactNode {
   const styles = useStyles();
+  const { component: DragListView, hasFailed } = useDragListView();
+  const heldIndexRef = useRef<number>(null);
   const [drop, setDrop] = useState<Drop<Item> | null>(null);
   const rows = drop?.rows ?? items.map((item) => ({ key: getKey(item), item }));
 
@@ -66,6 +70,7 @@ export function DragList<Item>({
   // The library forgets a drag only when the keys change, and otherwise misplaces the next one. So
   // every drop changes them, also one that moves nothing or that `onMove` ignores.
   function finishDrag(droppedRows: KeyedItem<Item>[], fromIndex: number, toIndex: number): void {
+    heldIndexRef.current = null;
     if (fromIndex === toIndex) {
       setDrop({ rows: changeKey(droppedRows, toIndex), completion: Promise.resolve() });
     } else {
@@ -73,36 +78,58 @@ export function DragList<Item>({
     }
   }
 
-  return (
-    <Suspense
-      fallback={
-        <View style={[getColumnStyle(), styles.content]}>
-          <Skeleton />
-        </View>
-      }
-    >
-      <DragListView
-        data={rows}
-        keyExtractor={({ key }) => key}
-        renderItem={({ item: row, drag, isActive }) => {
-          const index = rows.indexOf(row);
-          const handle = (
-            <DragHandle onGrab={drag} onCancel={() => finishDrag(rows, index, index)} />
-          );
-          return (
-            <View style={isActive && styles.held}>
-              {renderRow({ item: row.item, index, handle })}
-            </View>
-          );
-        }}
-        onDragEnd={({ data, from, to }) => finishDrag(data, from, to)}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={StyleSheet.flatten([getColumnStyle(), styles.content])}
+  function cancelDrag(): void {
+    const index = heldIndexRef.current;
+    if (index !== null) finishDrag(rows, index, index);
+  }
+
+  const listProps = {
+    data: rows,
+    keyExtractor: ({ key }: KeyedItem<Item>) => key,
+    ListHeaderComponent: header,
+    ListFooterComponent: footer,
+    initialNumToRender: INITIAL_ROW_COUNT,
+    keyboardShouldPersistTaps: 'handled' as const,
+    contentContainerStyle: StyleSheet.flatten([getColumnStyle(), styles.content]),
+  };
+
+  if (hasFailed) {
+    return (
+      <FlatList
+        {...listProps}
+        renderItem={({ item: row, index }) => (
+          <>{renderRow({ item: row.item, index, handle: null })}</>
+        )}
       />
-    </Suspense>
+    );
+  }
+  if (!DragListView) {
+    return (
+      <View style={listProps.contentContainerStyle}>
+        <Skeleton />
+      </View>
+    );
+  }
+  return (
+    <DragListView
+      {...listProps}
+      renderItem={({ item: row, drag, isActive }) => (
+        <View style={isActive && styles.held}>
+          {renderRow({
+            item: row.item,
+            index: rows.indexOf(row),
+            handle: <DragHandle onGrab={drag} onCancel={cancelDrag} />,
+          })}
+        </View>
+      )}
+      onDragBegin={(index) => {
+        heldIndexRef.current = index;
+      }}
+      onDragEnd={({ data, from, to }) => finishDrag(data, from, to)}
+      // On a phone, a swipe from a handle can start a scroll before the grab has disabled scrolling.
+      // That cancels the library's gesture without releasing the row.
+      onScrollBeginDrag={cancelDrag}
+    />
   );
 }
 

@@ -1,14 +1,14 @@
 import VideoOff from 'lucide-react-native/icons/video-off';
-import { lazy, type ReactNode, Suspense, useState } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useBackend } from '../../backend/backend';
 import { useBackendQuery } from '../../backend/use-backend-query';
 import { useQuerySnapshot } from '../../backend/use-query-snapshot';
 import { Banner } from '../../ui/banner';
+import { createLazyComponentHook } from '../../ui/lazy-component';
 import { createThemedStyles, radius, useColors } from '../../ui/theme';
 
-const VideoPlayer = lazy(() => import('./video-player'));
+const useVideoPlayerComponent = createLazyComponentHook(() => import('./video-player'));
 
 function PlaybackAttempt({
   videoId,
@@ -22,9 +22,10 @@ function PlaybackAttempt({
   const { serverUrl } = useBackend();
   // A cached path may have expired, and a renewed one would restart the video.
   const { data, error } = useQuerySnapshot(useBackendQuery('getVideoPath', { videoId }));
-  const [hasFailed, setFailed] = useState(false);
+  const { component: VideoPlayer, hasFailed: hasDownloadFailed } = useVideoPlayerComponent();
+  const [hasPlaybackFailed, setPlaybackFailed] = useState(false);
 
-  if (hasFailed || (error && !data)) {
+  if (hasDownloadFailed || hasPlaybackFailed || (error && !data)) {
     return (
       <Banner
         icon={VideoOff}
@@ -34,15 +35,13 @@ function PlaybackAttempt({
     );
   }
 
-  const spinner = <ActivityIndicator aria-label="Loading video" color={colors.muted} />;
-  const markFailed = (): void => setFailed(true);
   return (
     <View style={styles.frame}>
-      <ErrorBoundary fallback={null} onError={markFailed}>
-        <Suspense fallback={spinner}>
-          {data ? <VideoPlayer url={serverUrl + data.path} onError={markFailed} /> : spinner}
-        </Suspense>
-      </ErrorBoundary>
+      {VideoPlayer && data ? (
+        <VideoPlayer url={serverUrl + data.path} onError={() => setPlaybackFailed(true)} />
+      ) : (
+        <ActivityIndicator aria-label="Loading video" color={colors.muted} />
+      )}
     </View>
   );
 }

@@ -89,7 +89,7 @@ function RoutineForm({ defaultValues }: { defaultValues: Input<'saveRoutine'> })
 export function NewRoutineScreen({
   route,
 }: StaticScreenProps<{ category?: RoutineCategory } | undefined>): ReactNode {
-  const category = route.params?.category ?? 'strength';
+  const category = route.params?.category === 'mobility' ? 'mobility' : 'strength';
   return <RoutineForm defaultValues={{ category, title: '', body: '', exercises: [] }} />;
 }
 

@@ -1,7 +1,7 @@
 /** The lazy chunk that holds expo-video. */
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { StyleSheet } from 'react-native';
 
 interface VideoPlayerProps {
   url: string;
@@ -16,7 +16,8 @@ export default function VideoPlayer({ url, onError }: VideoPlayerProps): ReactNo
     newPlayer.audioMixingMode = 'mixWithOthers';
   });
 
-  useEffect(() => {
+  // A load can fail before a passive effect has run, and the error would be missed.
+  useLayoutEffect(() => {
     const subscription = player.addListener('statusChange', ({ status }) => {
       if (status === 'error') onError();
     });
@@ -34,21 +35,14 @@ export default function VideoPlayer({ url, onError }: VideoPlayerProps): ReactNo
     return () => subscription.remove();
   }, [player]);
 
-  // Suspense builds views well before it mounts them. A browser would start loading in between, and
-  // the player would miss an early error, so the video view waits for its container.
-  const [container, setContainer] = useState<View | null>(null);
   return (
-    <View ref={setContainer} style={styles.fill}>
-      {container && (
-        <VideoView
-          player={player}
-          contentFit="contain"
-          playsInline
-          fullscreenOptions={{ enable: true }}
-          style={styles.fill}
-        />
-      )}
-    </View>
+    <VideoView
+      player={player}
+      contentFit="contain"
+      playsInline
+      fullscreenOptions={{ enable: true }}
+      style={styles.fill}
+    />
   );
 }
 
