@@ -2,6 +2,7 @@ import { MAX_VIDEO_BYTES } from '@runclub/domain/library';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useVideoPlayer } from 'expo-video';
 import { createMemoryBackend } from './memory-backend';
+import { createId } from './memory-backend/store';
 import { fillField, pressControl, renderApp } from './support/render-app';
 
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
@@ -28,6 +29,25 @@ describe('week workouts', () => {
     expect(screen.queryByText('Add race time')).not.toBeOnTheScreen();
   });
 
+  test('are those of the selected athlete’s program', async () => {
+    const backend = createMemoryBackend();
+    const { account, workouts } = backend.store;
+    account.athletes.push({
+      ...account.athletes[0],
+      id: createId(900),
+      kind: 'youth',
+      name: 'Mia',
+    });
+    workouts.push({ ...workouts[0], id: createId(901), title: 'Relays', program: 'youth' });
+    workouts[0].program = 'adult';
+    renderApp({ path: 'training', backend });
+
+    await pressControl(/Mia/, 'radio');
+
+    expect(await screen.findByText('Relays')).toBeOnTheScreen();
+    expect(screen.queryByText('Long tempo')).not.toBeOnTheScreen();
+  });
+
   test('lead back to this week from the week in a link', async () => {
     renderApp({ path: 'training?week=2027-04-05' });
     await pressControl(/5 Apr – 11 Apr/);
@@ -40,6 +60,29 @@ describe('week workouts', () => {
     await waitFor(() =>
       expect(device.exportedFiles).toMatchObject([{ mimeType: 'application/vnd.ant.fit' }]),
     );
+  });
+});
+
+describe('the planner', () => {
+  test('copies last week', async () => {
+    renderApp({ path: 'coach/workouts?week=2027-03-15', backend: createMemoryBackend('coach') });
+    await pressControl('Copy last week');
+    expect(await screen.findByText('Long tempo')).toBeOnTheScreen();
+  });
+
+  test('keeps a duplicate whose original is deleted', async () => {
+    const { backend } = renderApp({
+      path: 'coach/workouts',
+      backend: createMemoryBackend('coach'),
+    });
+    await pressControl('Duplicate Long tempo');
+    await fillField('Title', 'Variation');
+    await pressControl('Save workout');
+
+    await pressControl('Delete Long tempo');
+    await pressControl('Delete workout');
+
+    await waitFor(() => expect(backend.store.workouts).toMatchObject([{ title: 'Variation' }]));
   });
 });
 
@@ -66,6 +109,18 @@ describe('the workout builder', () => {
     await pressControl('Done');
     await saveWorkout();
     expect(store.workouts[0].steps.map(({ type }) => type)).toEqual(['run', 'warmup']);
+  });
+
+  test('releases a grabbed step when the swipe turns into a scroll', async () => {
+    renderApp({ path: 'coach/workouts', backend: createMemoryBackend('coach') });
+    await pressControl('Edit Long tempo');
+    const [handle] = await screen.findAllByTestId('drag-handle', { includeHiddenElements: true });
+
+    fireEvent(handle, 'responderGrant');
+    fireEvent(screen.getByText('Steps'), 'scrollBeginDrag');
+
+    await pressControl(/10 min warm-up/);
+    expect(await screen.findByText('Edit step 1 of 2')).toBeOnTheScreen();
   });
 
   test('reads a decimal comma', async () => {
@@ -192,4 +247,30 @@ test('a plan’s routine session takes the routine’s title', async () => {
   await pressControl('Add session to week 1');
   await pressControl('Routine', 'radio');
   expect(await screen.findByDisplayValue('Leg day')).toBeOnTheScreen();
+});
+
+test('a renamed and moved session keeps its id, to which ticks refer', async () => {
+  const backend = createLibraryBackend('coach');
+  const getPlan = () => backend.functions.listLibrary({}).plans[0];
+  const { id } = getPlan().weeks[0].sessions[0];
+  renderApp({ path: `library/plans/${getPlan().id}`, backend });
+
+  await pressControl('Edit');
+  await pressControl(/Short run/);
+  await fillField('Session title', 'Strides');
+  await pressControl('Move down');
+  await pressControl('Done');
+  await screen.findByText('Strides');
+  await pressControl('Save plan');
+  await screen.findByRole('button', { name: 'Edit' });
+
+  expect(getPlan().weeks[1].sessions[0]).toMatchObject({ id, title: 'Strides' });
+});
+
+test('an archived routine offers to be restored', async () => {
+  renderApp({ path: 'training?view=library', backend: createLibraryBackend('coach') });
+  await pressControl(/Leg day/);
+  await pressControl('Archive');
+  await pressControl('Archive it');
+  expect(await screen.findByRole('button', { name: 'Restore' })).toBeOnTheScreen();
 });
