@@ -7,6 +7,7 @@ import {
 import type { TestClub } from '@runclub/server/test/support/test-club';
 import { clickButton, expectAccessible, getVisibleText, openAs, openTab } from './support/actions';
 import { test } from './support/fixtures';
+import { waitForOfflineSession } from './support/offline';
 
 const NAMES = ['Ana Ruiz', 'Ben Okafor', 'Cleo Marsh'];
 
@@ -134,12 +135,7 @@ test.describe('with the service worker', () => {
 
   test('check-ins survive a reload while offline', async ({ page, context, club }) => {
     const session = await openSession(page, club);
-    await expect
-      .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
-      .toBe('activated');
-    await expect
-      .poll(() => page.evaluate(() => localStorage.getItem('query-cache')))
-      .toContain('"roster"');
+    await waitForOfflineSession(page);
     await context.setOffline(true);
     await checkEveryoneInWithoutSync(page);
 

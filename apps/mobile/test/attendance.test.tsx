@@ -63,6 +63,19 @@ test('a walk-in is added offline to a roster that was only fetched ahead', async
   );
 });
 
+test('a walk-in who has not synced can be timed', async () => {
+  const { backend, device } = renderSession();
+  await waitForStoredRoster(device);
+  backend.isOffline = true;
+  await fillField('Search or add a walk-in', 'zoe');
+  await pressControl(/Zoë Park/);
+  await pressControl('Clear search');
+
+  await pressControl('Time trial');
+
+  expect(await screen.findByLabelText('Time for Zoë Park')).toBeOnTheScreen();
+});
+
 test('a refused check-in is undone and explained', async () => {
   const { backend } = renderSession();
   backend.refuseCalls('checkIn', {

@@ -67,7 +67,6 @@ function GroupEditor({ query, roster, isPending }: LiveRoster & { roster: Roster
 
   const header = (
     <Column gap="md">
-      <QueryStatus query={query} />
       <RefusedChanges />
       {rows.length === 0 ? (
         <EmptyState icon={UsersRound} message="Nobody is on the roster yet." />
@@ -80,25 +79,29 @@ function GroupEditor({ query, roster, isPending }: LiveRoster & { roster: Roster
       )}
     </Column>
   );
-  const actions = (
-    <Row>
-      <Column fill={!hasAthletes}>
-        <Button label="Add group" onPress={() => setSheet({ kind: 'name' })} />
-      </Column>
-      {hasAthletes && (
-        <Column fill>
-          <Button
-            label="Suggest groups"
-            variant={hasGroups ? 'secondary' : 'primary'}
-            onPress={suggestGroups}
-          />
+  // Above the list, the offline banner would shift the rows during a drag.
+  const footer = (
+    <>
+      <QueryStatus query={query} />
+      <Row>
+        <Column fill={!hasAthletes}>
+          <Button label="Add group" onPress={() => setSheet({ kind: 'name' })} />
         </Column>
-      )}
-    </Row>
+        {hasAthletes && (
+          <Column fill>
+            <Button
+              label="Suggest groups"
+              variant={hasGroups ? 'secondary' : 'primary'}
+              onPress={suggestGroups}
+            />
+          </Column>
+        )}
+      </Row>
+    </>
   );
 
   return (
-    <ScreenFrame footer={actions}>
+    <ScreenFrame footer={footer}>
       <DragList
         items={rows}
         getKey={getRowKey}
