@@ -91,16 +91,14 @@ export const RosterRow = memo(function RosterRow({
           {isCheckOut && guardianNames.length > 0 && (
             <Text variant="detail">Pick-up: {guardianNames.join(' or ')}</Text>
           )}
-          <Row>
-            <Text variant="detail" color="muted" numberOfLines={isPending ? 1 : undefined}>
-              {emergencyPhone ?? 'No emergency phone'}
+          <Text variant="detail" color="muted">
+            {emergencyPhone ?? 'No emergency phone'}
+          </Text>
+          {isPending && (
+            <Text variant="badge" color="warning" style={styles.pendingLabel}>
+              {PENDING_LABEL}
             </Text>
-            {isPending && (
-              <Text variant="detail" color="warning" style={styles.pendingLabel}>
-                {PENDING_LABEL}
-              </Text>
-            )}
-          </Row>
+          )}
         </Column>
       </Touchable>
       {emergencyPhone ? <CallButton name={name} phone={emergencyPhone} /> : null}
@@ -152,7 +150,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.card,
   },
   name: { marginRight: space.xs },
-  pendingLabel: { flexShrink: 0, maxWidth: '100%' },
+  // Fits in the row's padding, so that a tap does not move the rows below.
+  pendingLabel: { marginTop: -space.xs, marginBottom: -space.md },
   circle: {
     width: space.xxl,
     height: space.xxl,

@@ -18,7 +18,6 @@ import {
 /** How soon another coach's changes show. */
 const POLL_INTERVAL_MS = 3000;
 
-/** Goes in a row's line of detail, so that a pending change does not move the rows below it. */
 export const PENDING_LABEL = 'Waiting to sync';
 
 export interface LiveRoster {
