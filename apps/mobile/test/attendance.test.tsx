@@ -1,7 +1,7 @@
 import { createOfflineError } from '@runclub/contract/errors';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { millisecondsInDay } from 'date-fns/constants';
-import { Linking } from 'react-native';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { AppState, Linking } from 'react-native';
 import { createMemoryBackend } from './memory-backend';
 import { getRoster } from './memory-backend/attendance';
 import { createId } from './memory-backend/store';
@@ -152,6 +152,38 @@ test('the picker switches between today’s practices', async () => {
   await fireEventAsync.press(await screen.findByRole('button', { name: '18:00 Hill clinic' }));
 
   expect(await screen.findByRole('button', { name: /^Hill clinic/ })).toBeOnTheScreen();
+});
+
+test('returning to the app in the evening selects the evening’s practice', async () => {
+  const backend = createMemoryBackend('coach');
+  const { practices, now } = backend.store;
+  practices.push({ ...practices[0], id: createId(40), title: 'Morning run', startsAt: now });
+  jest.mocked(AppState.addEventListener).mockClear();
+  renderSession({ backend });
+  await screen.findByRole('button', { name: /^Morning run/ });
+  backend.isOffline = true;
+
+  jest.setSystemTime(Date.now() + 9 * millisecondsInHour);
+  await act(async () => {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+      listener('active');
+  });
+
+  expect(await screen.findByRole('button', { name: /^Track night/ })).toBeOnTheScreen();
+});
+
+test('a practice that runs past midnight stays on the Coach tab', async () => {
+  const backend = createMemoryBackend('coach');
+  backend.store.practices[0].durationMin = 7 * 60;
+  const { device } = renderSession({ backend });
+  await waitForStoredRoster(device);
+  screen.unmount();
+
+  jest.setSystemTime(Date.now() + 15.5 * millisecondsInHour);
+  backend.isOffline = true;
+  renderSession({ backend, device });
+
+  expect(await screen.findByRole('button', { name: 'Everyone back' })).toBeOnTheScreen();
 });
 
 test('a past practice opens for correction', async () => {

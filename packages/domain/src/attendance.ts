@@ -88,6 +88,13 @@ interface TimedPractice {
   cancelled: boolean;
 }
 
+export function isBeforeNoShowDeadline(
+  { startsAt, durationMin }: TimedPractice,
+  now: Date,
+): boolean {
+  return Date.parse(startsAt) + durationMin * millisecondsInMinute > getNoShowCutoff(now).getTime();
+}
+
 /** The practice under way, else the one that starts or ended nearest to `now`. Cancelled ones rank last. */
 export function findCurrentPractice<Practice extends TimedPractice>(
   practices: Practice[],
