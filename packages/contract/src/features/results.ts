@@ -4,7 +4,7 @@ import { checkPaceTime, checkResult } from '@runclub/domain/race-time';
 import type { DatedRaceTime, ResultSource } from '@runclub/domain/records';
 import { array, boolean, number, object, type TestFunction } from 'yup';
 import { declareOutput, type FeatureContract, NO_OUTPUT } from '../define';
-import { calendarDate, choice, id, integer, pageCursor } from '../fields';
+import { calendarDate, choice, id, pageCursor } from '../fields';
 import type { Athlete } from './accounts';
 
 export interface RaceResult extends DatedRaceTime {
