@@ -47,7 +47,7 @@ export type BookingDecision =
   | { refusal: BookingRefusal }
   | { refusal: null; /** The trial that the booking counts against. */ trialId: string | null };
 
-export function occupiesSpot(status: BookingStatus | null): boolean {
+export function occupiesSpot(status: BookingStatus | null | undefined): boolean {
   return status === 'booked' || status === 'attended';
 }
 

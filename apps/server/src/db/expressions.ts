@@ -15,3 +15,8 @@ export function collectStrings(subquery: Expression<unknown>): RawBuilder<string
 export function formatInstant(column: string): RawBuilder<Instant> {
   return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
+
+/** A `uuid[]` parameter. The subquery hides its length, for which PostgreSQL would plan anew. */
+export function bindIds(ids: readonly (string | null)[]): RawBuilder<string[]> {
+  return sql`(select ${ids}::uuid[])::uuid[]`;
+}

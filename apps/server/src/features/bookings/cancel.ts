@@ -13,8 +13,9 @@ export async function cancelBooking(context: CallerContext, key: Input<'cancel'>
   await runInTransaction(context, async (transaction) => {
     const { db, now } = transaction;
     await lockPractice(db, key.practiceId);
-    const { status, startsAt } = await loadBookingState(db, key);
-    if (status === null || status === 'cancelled') return;
+    const { statuses, startsAt } = await loadBookingState(db, key.practiceId, [key.athleteId]);
+    const status = statuses[key.athleteId];
+    if (!status || status === 'cancelled') return;
 
     const refusal = checkCancellation({ status, startsAt }, now);
     if (refusal) throw new Refusal(refusal);

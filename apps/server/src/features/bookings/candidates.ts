@@ -46,7 +46,7 @@ export function hasCurrentConsent(guardianId: string | Expression<string>): RawB
 export function selectCandidates(
   db: Database,
   athleteIds: string[] | RawBuilder<string[]>,
-  guardianId: string,
+  guardianId: string | Expression<string>,
 ): SelectQueryBuilder<Tables, 'athletes', BookingCandidate> {
   return db
     .selectFrom('athletes')

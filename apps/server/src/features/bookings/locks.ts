@@ -4,6 +4,7 @@
  */
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
+import { bindIds } from '../../db/expressions';
 import { precompileQuery } from '../../db/precompile-query';
 import { COVERING_MEMBER_IDS } from './candidates';
 
@@ -12,13 +13,12 @@ export async function lockPractices(db: Database, practiceIds: string[]): Promis
     select from practices where id = any(${practiceIds}) order by id for no key update`.execute(db);
 }
 
-// The subquery hides the length of `athleteIds`, for which PostgreSQL would plan every call anew.
 const executeMembershipLock = precompileQuery((db, athleteIds: string[], memberId: string | null) =>
   sql`
     select from memberships
     where member_id = any(${memberId}::uuid || array(
       select unnest(${COVERING_MEMBER_IDS}) from athletes
-      where id = any(array(select unnest(${athleteIds}::uuid[])))))
+      where id = any(${bindIds(athleteIds)})))
     order by id
     for no key update`.compile(db),
 );

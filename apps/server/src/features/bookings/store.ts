@@ -1,8 +1,9 @@
 import type { BookablePractice, BookingCandidate, BookingStatus } from '@runclub/domain/booking';
 import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import type { CallerContext, Context } from '../../context';
+import type { Context } from '../../context';
 import type { Database, Tables } from '../../db/database';
+import { bindIds } from '../../db/expressions';
 import { precompileQuery } from '../../db/precompile-query';
 import { NotFound } from '../../http/refusal';
 import { selectSpotsLeft } from '../practices/store';
@@ -14,9 +15,19 @@ export interface BookingKey {
   athleteId: string;
 }
 
-/** A practice, with the status of one athlete's booking for it. */
+export interface BookingAttempt {
+  athleteId: string;
+  /** The user who books. */
+  bookedBy: string;
+}
+
+export interface NewBooking extends BookingAttempt {
+  trialId: string | null;
+}
+
+/** A practice, with the status of some athletes' bookings for it, by athlete id. */
 interface BookingState extends BookablePractice {
-  status: BookingStatus | null;
+  statuses: Record<string, BookingStatus | null>;
 }
 
 export function lockPractice(db: Database, practiceId: string): Promise<void> {
@@ -49,7 +60,8 @@ export function hasParticipant(
 
 function selectBookingState(
   db: Database,
-  { practiceId, athleteId }: BookingKey,
+  practiceId: string,
+  athleteIds: string[],
 ): SelectQueryBuilder<Tables, 'practices', BookingState> {
   return db
     .selectFrom('practices')
@@ -59,68 +71,96 @@ function selectBookingState(
       'starts_at as startsAt',
       sql<boolean>`cancelled_at is not null`.as('cancelled'),
       selectSpotsLeft().as('spotsLeft'),
-      selectBookingStatus(practiceId, athleteId).as('status'),
+      sql<BookingState['statuses']>`(
+        select json_object_agg(athlete.id, ${selectBookingStatus(practiceId, sql.ref('athlete.id'))})
+        from unnest(${bindIds(athleteIds)}) as athlete (id))`.as('statuses'),
     ])
     .where('id', '=', practiceId);
 }
 
-const queryBookingState = precompileQuery((db, practiceId: string, athleteId: string) =>
-  selectBookingState(db, { practiceId, athleteId }).compile(),
+const queryBookingState = precompileQuery((db, practiceId: string, athleteIds: string[]) =>
+  selectBookingState(db, practiceId, athleteIds).compile(),
 );
 
-export async function loadBookingState(db: Database, key: BookingKey): Promise<BookingState> {
-  const [state] = await queryBookingState(db, key.practiceId, key.athleteId);
+export async function loadBookingState(
+  db: Database,
+  practiceId: string,
+  athleteIds: string[],
+): Promise<BookingState> {
+  const [state] = await queryBookingState(db, practiceId, athleteIds);
   if (!state) throw new NotFound('practice');
   return state;
 }
 
-const queryBookingAttempt = precompileQuery(
-  (db, practiceId: string, athleteId: string, guardianId: string) => {
-    const candidate = selectCandidates(db, sql`array[${athleteId}::uuid]`, guardianId);
-    return selectBookingState(db, { practiceId, athleteId })
-      .select(jsonObjectFrom(candidate).as('candidate'))
+const queryBookingAttempts = precompileQuery(
+  (db, practiceId: string, athleteIds: string[], userIds: string[]) => {
+    const candidate = selectCandidates(
+      db,
+      sql`array[attempt.athlete]`,
+      sql.ref('attempt.booked_by'),
+    );
+    const candidates = sql<(BookingCandidate | null)[]>`(
+      select json_agg(${jsonObjectFrom(candidate)} order by attempt.ordinality)
+      from unnest(${bindIds(athleteIds)}, ${bindIds(userIds)})
+        with ordinality as attempt (athlete, booked_by))`;
+    return selectBookingState(db, practiceId, athleteIds)
+      .select(candidates.as('candidates'))
       .compile();
   },
 );
 
-/** Takes the locks for booking one athlete, then loads all that the booking rule needs. */
-export async function lockBookingAttempt(
-  { db, caller }: CallerContext,
-  key: BookingKey,
-): Promise<BookingState & { candidate: BookingCandidate }> {
-  const { practiceId, athleteId } = key;
+/**
+ * Takes the locks for booking the athletes, then loads all that the booking rule needs.
+ * `candidates` is in the order of `attempts`, with null for an athlete who no longer exists.
+ */
+export async function lockBookingAttempts(
+  db: Database,
+  practiceId: string,
+  attempts: BookingAttempt[],
+): Promise<BookingState & { candidates: (BookingCandidate | null)[] }> {
+  const athleteIds = attempts.map(({ athleteId }) => athleteId);
+  const userIds = attempts.map(({ bookedBy }) => bookedBy);
   await lockPractices(db, [practiceId]);
-  await lockCoveringMemberships(db, [athleteId]);
+  await lockCoveringMemberships(db, athleteIds);
 
-  const [state] = await queryBookingAttempt(db, practiceId, athleteId, caller.id);
+  const [state] = await queryBookingAttempts(db, practiceId, athleteIds, userIds);
   if (!state) throw new NotFound('practice');
-  if (!state.candidate) throw new NotFound('athlete');
-  return { ...state, candidate: state.candidate };
+  return state;
 }
 
 /**
- * Creates the booking or revives a cancelled one, and takes the athlete off the waitlist. Those
+ * Creates the bookings or revives cancelled ones, and takes their athletes off the waitlist. Those
  * who still wait become due for a notice of the next open spot.
  */
-export async function holdSpot(
+export async function holdSpots(
   { db, now }: Context,
-  booking: BookingKey & { bookedBy: string | null; trialId: string | null },
+  practiceId: string,
+  bookings: NewBooking[],
 ): Promise<void> {
-  const { practiceId, athleteId, bookedBy, trialId } = booking;
+  if (bookings.length === 0) return;
   await sql`
-    with removed_entry as (
-      delete from waitlist_entries where practice_id = ${practiceId} and athlete_id = ${athleteId}
+    with new_bookings as (
+      select athlete_id, booked_by, trial_id from unnest(
+        ${bindIds(bookings.map(({ athleteId }) => athleteId))},
+        ${bindIds(bookings.map(({ bookedBy }) => bookedBy))},
+        ${bindIds(bookings.map(({ trialId }) => trialId))}
+      ) as booking (athlete_id, booked_by, trial_id)
+    ),
+    removed_entries as (
+      delete from waitlist_entries
+      where practice_id = ${practiceId} and athlete_id in (select athlete_id from new_bookings)
     ),
     reset_entries as (
       update waitlist_entries set is_notified = false
-      where practice_id = ${practiceId} and athlete_id <> ${athleteId} and is_notified
+      where practice_id = ${practiceId} and is_notified
+        and athlete_id not in (select athlete_id from new_bookings)
     )
     insert into bookings
       (practice_id, athlete_id, reservation, booked_by, trial_membership_id, created_at)
-    values (${practiceId}, ${athleteId}, 'held', ${bookedBy}, ${trialId}, ${now})
+    select ${practiceId}, athlete_id, 'held', booked_by, trial_id, ${now} from new_bookings
     on conflict (practice_id, athlete_id) do update set
-      reservation = excluded.reservation,
-      booked_by = excluded.booked_by,
-      trial_membership_id = excluded.trial_membership_id,
-      created_at = excluded.created_at`.execute(db);
+      reservation = excluded.reservation, booked_by = excluded.booked_by,
+      trial_membership_id = excluded.trial_membership_id, created_at = excluded.created_at`.execute(
+    db,
+  );
 }

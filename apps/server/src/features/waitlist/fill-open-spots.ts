@@ -4,7 +4,7 @@ import { isPromotionAutomatic, selectPromotions } from '@runclub/domain/waitlist
 import type { Context } from '../../context';
 import { matchAny } from '../../db/expressions';
 import { lockCoveringMemberships } from '../bookings/locks';
-import { holdSpot } from '../bookings/store';
+import { holdSpots } from '../bookings/store';
 import { queuePracticeNotice } from '../notices/practice-notices';
 import { selectPracticeSummaries } from '../practices/store';
 import { listWaitingAthleteIds, listWaitlistCandidates, markWaitlistNotified } from './store';
@@ -15,7 +15,7 @@ async function promoteWaitingAthletes(transaction: Context, practice: OpenPracti
   const practiceId = practice.id;
   const queue = await listWaitlistCandidates(transaction.db, practiceId);
   const promotions = selectPromotions(practice, queue);
-  for (const promotion of promotions) await holdSpot(transaction, { ...promotion, practiceId });
+  await holdSpots(transaction, practiceId, promotions);
 
   const label = formatPracticeLabel(practice, transaction.today);
   await queuePracticeNotice(

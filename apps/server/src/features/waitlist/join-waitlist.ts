@@ -2,23 +2,26 @@ import type { Input, Output } from '@runclub/contract';
 import { occupiesSpot } from '@runclub/domain/booking';
 import { checkWaitlistJoin } from '@runclub/domain/waitlist';
 import { type CallerContext, runInTransaction } from '../../context';
-import { Refusal } from '../../http/refusal';
+import { NotFound, Refusal } from '../../http/refusal';
 import { assertOwnAthlete } from '../athletes/ownership';
-import { lockBookingAttempt } from '../bookings/store';
+import { lockBookingAttempts } from '../bookings/store';
 import { selectWaitlistPosition } from './store';
 
 /** Joining again keeps the position, so that a retry after a lost reply is harmless. */
 export async function joinWaitlist(
   context: CallerContext,
-  key: Input<'joinWaitlist'>,
+  { practiceId, athleteId }: Input<'joinWaitlist'>,
 ): Promise<Output<'joinWaitlist'>> {
-  const { practiceId, athleteId } = key;
   assertOwnAthlete(context.caller, athleteId);
 
   return runInTransaction(context, async (transaction) => {
     const { db, caller, now } = transaction;
-    const { candidate, status, ...practice } = await lockBookingAttempt(transaction, key);
-    const isBooked = occupiesSpot(status);
+    const attempts = [{ athleteId, bookedBy: caller.id }];
+    const practice = await lockBookingAttempts(db, practiceId, attempts);
+    const [candidate] = practice.candidates;
+    if (!candidate) throw new NotFound('athlete');
+
+    const isBooked = occupiesSpot(practice.statuses[athleteId]);
     const refusal = checkWaitlistJoin(practice, { ...candidate, isBooked }, now);
     if (refusal) throw new Refusal(refusal);
 
