@@ -4,6 +4,8 @@ import { runInTransaction } from '@runclub/server/src/context';
 import { expectAccessible, openAs } from './support/actions';
 import { test } from './support/fixtures';
 
+const UNFOCUSABLE_CONTROLS = ':is([role=button], [role=tab], [role=radio], [role=checkbox], [role=link]):not([tabindex="0"], a[href], [aria-disabled=true])';
+
 const TAB_PATHS = '/ /schedule /training /training?view=library /community /coach';
 
 const PATHS_BY_AREA = {
@@ -68,6 +70,7 @@ async function expectScreensAccessible(page, club, pathList) {
       await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 
       await expect(page).toHaveURL(path);
+      await expect(page.locator(UNFOCUSABLE_CONTROLS)).toHaveCount(0);
       await expectAccessible(page);
     });
   }
@@ -88,4 +91,20 @@ test.describe('on a laptop in the dark theme', () => {
   test('the tabs have no serious axe fault', async ({ page, club }) => {
     await expectScreensAccessible(page, club, TAB_PATHS);
   });
+});
+
+test('a member books with the keyboard alone', async ({ page, club }) => {
+  await club.addPractice();
+  await openAs(page, await club.addUser());
+
+  for (const name of ['Find a practice', /Track night/, 'Book']) {
+    const button = page.getByRole('button', { name, exact: true });
+    await expect(async () => {
+      await page.keyboard.press('Tab');
+      expect(await button.evaluate((element) => element.matches(':focus'))).toBe(true);
+    }).toPass({ intervals: [0] });
+    await page.keyboard.press('Enter');
+  }
+
+  await expect(page.getByRole('button', { name: 'Cancel booking' })).toBeVisible();
 });
