@@ -21,7 +21,7 @@ const NOT_ON_ROSTER = {
 };
 const UNDELIVERABLE = {
   code: 'undeliverable',
-  message: 'Mail to this address was refused. Ask a coach to check it.',
+  message: 'Mail to this address was refused. Ask the club to check it.',
 };
 const MAIL_UNAVAILABLE = {
   code: 'unavailable',
