@@ -246,3 +246,10 @@ test('signing out everywhere revokes the user’s other sessions', async ({ club
   await user.call('signOutEverywhere');
   await expect(otherDevice.call('me')).rejects.toMatchObject({ code: 'unauthenticated' });
 });
+
+test('signing out everywhere disables the calendar feed', async ({ club }) => {
+  const user = await club.addUser();
+  const { url } = await user.call('getCalendarFeed');
+  await user.call('signOutEverywhere');
+  expect((await fetch(url)).status).toBe(404);
+});

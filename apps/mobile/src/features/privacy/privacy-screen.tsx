@@ -59,7 +59,7 @@ function SignOutCard(): ReactNode {
       message:
         unsynced.count > 0
           ? `You will lose ${formatCount(unsynced.count, 'unsynced roster change')}.`
-          : 'You can sign in again with a new code.',
+          : 'You can sign in again with a new code. Your calendar feed gets a new address too.',
       confirmLabel: 'Sign out everywhere',
     });
     if (isConfirmed) signOut.mutate();

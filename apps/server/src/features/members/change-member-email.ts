@@ -4,6 +4,7 @@ import { type CallerContext, type Context, runInTransaction } from '../../contex
 import type { Database } from '../../db/database';
 import { enqueueJob } from '../../jobs/job';
 import { sendMailJob } from '../../jobs/send-mail-job';
+import { revokeAccess } from '../accounts/revoke-access';
 import { getClub } from '../club/get-club';
 import { forgetErasedEmails } from '../privacy/erased-emails';
 import { recordChange } from './admin-log';
@@ -55,7 +56,7 @@ export async function changeMemberEmail(
     await forgetErasedEmails(transaction, [email]);
     await recordChange(transaction, { actorId: caller.id, memberId, description: 'Email changed' });
     if (member.isClaimed) {
-      await db.deleteFrom('sessions').where('user_id', '=', memberId).execute();
+      await revokeAccess(db, memberId);
       await notifyFormerEmail(transaction, memberId, member.email);
     }
   });

@@ -1,5 +1,6 @@
 import type { CallerContext } from '../../context';
+import { revokeAccess } from '../accounts/revoke-access';
 
 export async function signOutEverywhere({ db, caller }: CallerContext): Promise<void> {
-  await db.deleteFrom('sessions').where('user_id', '=', caller.id).execute();
+  await revokeAccess(db, caller.id);
 }
