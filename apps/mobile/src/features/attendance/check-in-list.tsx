@@ -5,7 +5,7 @@ import { matchesSearch } from '@runclub/domain/text';
 import Search from 'lucide-react-native/icons/search';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useCallback, useState } from 'react';
+import { memo, type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -14,11 +14,12 @@ import { QueryStatus } from '../../ui/query-status';
 import { Screen } from '../../ui/screen';
 import { SearchInput } from '../../ui/text-input';
 import { AthleteList } from './athlete-list';
-import { RosterRow, WalkInRow } from './athlete-row';
-import { HeadCount, PracticeCaption } from './head-count';
+import { WalkInRow } from './athlete-row';
+import { PracticeCaption } from './head-count';
+import { LiveHeadCount, LiveRosterContext, LiveRosterRow } from './live-attendance';
 import { SessionTools } from './session-tools';
 import { useAthleteSearch } from './use-athlete-search';
-import { useQueueChange, useRoster } from './use-roster';
+import { type LiveRoster, useQueueChange, useRoster } from './use-roster';
 
 /** One letter matches most of a large club, and the coach types on instead of scrolling. */
 const MAX_WALK_IN_RESULTS = 50;
@@ -73,8 +74,12 @@ interface CheckInListProps {
 }
 
 /** One search finds both the booked athletes and, below them, possible walk-ins. */
-export function CheckInList({ practiceId, picker }: CheckInListProps): ReactNode {
-  const { query, roster, isPending } = useRoster(practiceId);
+const SearchableRoster = memo(function SearchableRoster({
+  practiceId,
+  picker,
+  listedRoster,
+}: CheckInListProps & { listedRoster: LiveRoster }): ReactNode {
+  const { query, roster } = listedRoster;
   const queueChange = useQueueChange(practiceId);
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
@@ -94,13 +99,7 @@ export function CheckInList({ practiceId, picker }: CheckInListProps): ReactNode
     const { athleteId } = athlete;
     const entry = entriesById.get(athleteId);
     return entry ? (
-      <RosterRow
-        key={athleteId}
-        entry={entry}
-        isChecked={entry.status === 'attended'}
-        isPending={isPending(athleteId)}
-        onChange={markAttendance}
-      />
+      <LiveRosterRow key={athleteId} listedEntry={entry} onChange={markAttendance} />
     ) : (
       <WalkInRow key={athleteId} athlete={athlete} onAdd={() => markAttendance(athleteId, true)} />
     );
@@ -120,11 +119,7 @@ export function CheckInList({ practiceId, picker }: CheckInListProps): ReactNode
       {/* A search hides the caption and the tools, to leave room for results above the keyboard. */}
       {!isSearching && (picker ?? <PracticeCaption practice={practice} />)}
       {practice.cancelled && <Banner tone="danger" message="This practice was cancelled." />}
-      <HeadCount
-        count={entries.filter(({ status }) => status === 'attended').length}
-        total={entries.length}
-        label="here"
-      />
+      <LiveHeadCount />
       {!isSearching && <SessionTools practiceId={practiceId} />}
       <RosterSearch text={searchText} onChange={setSearchText} />
       {isSearching && !isClubLoaded && <QueryStatus query={search.query} />}
@@ -141,5 +136,21 @@ export function CheckInList({ practiceId, picker }: CheckInListProps): ReactNode
         />
       )}
     </AthleteList>
+  );
+});
+
+/** A tap renders only its row and the head count. The rest of the list follows in the background. */
+export function CheckInList({ practiceId, picker }: CheckInListProps): ReactNode {
+  const liveRoster = useRoster(practiceId);
+  const deferredRoster = useDeferredValue(liveRoster);
+  const isSamePractice = deferredRoster.roster?.practice.id === practiceId;
+  return (
+    <LiveRosterContext value={liveRoster}>
+      <SearchableRoster
+        practiceId={practiceId}
+        picker={picker}
+        listedRoster={isSamePractice ? deferredRoster : liveRoster}
+      />
+    </LiveRosterContext>
   );
 }

@@ -56,6 +56,8 @@ function createOutbox(
       await api.call(change.name, change.input);
       await applyToCachedRoster(queryClient, change);
     },
+    // Ends the tap's task, so that starting the request does not delay the tap's frame.
+    waitForPaint: () => new Promise((resolve) => setTimeout(resolve, 0)),
     onRefusal: (message) => showError(`A roster change wasn’t saved. ${message}`),
     onDrained() {
       // Online, this follows every tap. So only the roster refetches now, and reports when next shown.

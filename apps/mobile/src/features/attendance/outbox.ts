@@ -10,6 +10,8 @@ interface OutboxOptions {
   store: OutboxStore;
   /** Resolves once the server has acknowledged `change`. */
   send: (change: RosterChange) => Promise<unknown>;
+  /** Awaited between storing a new change and sending it. */
+  waitForPaint?: () => Promise<void>;
   onRefusal: (message: string) => void;
   /** Called when the server has answered the last pending change. */
   onDrained: () => void;
@@ -62,6 +64,7 @@ export class Outbox {
     const saving = this.options.store.save(item);
     this.setItems([...this.items, item]);
     await saving;
+    await this.options.waitForPaint?.();
     await this.enqueueFlush(() => this.flush());
   }
 
