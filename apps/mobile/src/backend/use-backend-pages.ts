@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { FunctionName, Input, Output } from '@runclub/contract';
 import {
   type InfiniteData,
@@ -8,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { getQueryKey } from './query-options';
 import { useApi } from './session';
+import { useIsSubscribed } from './use-is-subscribed';
 
 type PagedFunctionName = {
   [Name in FunctionName]: Output<Name> extends { nextCursor: string | null } ? Name : never;
@@ -39,7 +39,7 @@ export function useBackendPages<Name extends PagedFunctionName>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page: Output<PagedFunctionName>) => page.nextCursor,
     placeholderData: keepsPreviousPages ? keepPreviousData : undefined,
-    subscribed: useIsFocused(),
+    subscribed: useIsSubscribed(),
     refetchInterval: ({ state }) => (state.data?.pages[1] ? false : pollIntervalMs),
   });
 

@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { FunctionName, Input, Output } from '@runclub/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { isTransientError } from './error-message';
 import { getQueryOptions } from './query-options';
 import { useApi } from './session';
+import { useIsSubscribed } from './use-is-subscribed';
 
 const RETRY_INTERVAL_MS = 10_000;
 
@@ -22,7 +22,7 @@ export function useBackendQuery<Name extends FunctionName>(
   return useQuery({
     ...getQueryOptions(useApi(), name, input),
     enabled,
-    subscribed: useIsFocused(),
+    subscribed: useIsSubscribed(),
     refetchInterval: ({ state }) =>
       pollIntervalMs ?? (isTransientError(state.error) ? RETRY_INTERVAL_MS : false),
   });

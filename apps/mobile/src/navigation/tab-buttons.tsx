@@ -4,7 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import House from 'lucide-react-native/icons/house';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../backend/session';
 import { Icon } from '../ui/icon';
@@ -26,7 +26,10 @@ interface TabButtonsProps {
 }
 
 /** The buttons of both the bottom bar and the side rail. */
-export function TabButtons({ orientation, selectedName }: TabButtonsProps): ReactNode {
+export const TabButtons = memo(function TabButtons({
+  orientation,
+  selectedName,
+}: TabButtonsProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { permissions } = useAccount();
@@ -61,7 +64,7 @@ export function TabButtons({ orientation, selectedName }: TabButtonsProps): Reac
       })}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: 'row' },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../backend/session';
 import { NoticesButton } from '../features/notices/notices-button';
@@ -10,7 +10,7 @@ import { Text } from '../ui/text';
 import { radius, space } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
 
-export function TabHeader({ title }: { title: string }): ReactNode {
+export const TabHeader = memo(function TabHeader({ title }: { title: string }): ReactNode {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { displayName } = useAccount();
@@ -35,4 +35,4 @@ export function TabHeader({ title }: { title: string }): ReactNode {
       </Touchable>
     </Row>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { type ColorName, useColors } from './theme';
 
@@ -12,11 +12,15 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ source: Source, color = 'muted', size = 20 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  source: Source,
+  color = 'muted',
+  size = 20,
+}: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Source color={colors[color]} size={size} />
     </View>
   );
-}
+});

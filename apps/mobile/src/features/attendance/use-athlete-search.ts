@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ClubAthlete } from '@runclub/contract/features/attendance';
 import { matchesSearch } from '@runclub/domain/text';
 import { useQuery } from '@tanstack/react-query';
@@ -6,6 +5,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { getQueryOptions } from '../../backend/query-options';
 import { useApi } from '../../backend/session';
+import { useIsSubscribed } from '../../backend/use-is-subscribed';
 import type { QueryState } from '../../ui/query-status';
 
 interface AthleteSearch {
@@ -19,7 +19,7 @@ export function useAthleteSearch(searchText: string, { enabled = true } = {}): A
   const query = useQuery({
     ...getQueryOptions(useApi(), 'listClubAthletes', {}),
     enabled,
-    subscribed: useIsFocused(),
+    subscribed: useIsSubscribed(),
     // A coach searches many times a minute, and a large club is a large download.
     staleTime: millisecondsInMinute,
   });

@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { MessagePage } from '@runclub/contract/features/chat';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getQueryKey } from '../../backend/query-options';
 import { useApi } from '../../backend/session';
+import { useIsSubscribed } from '../../backend/use-is-subscribed';
 import { isNotFoundError } from '../content/not-found';
 
 const OPEN_POLL_INTERVAL_MS = 2500;
@@ -26,7 +26,7 @@ export function useMessages(practiceId: string, limit: number): UseQueryResult<M
     },
     // Keeps the messages on screen while a larger `limit` loads.
     placeholderData: (held) => (held?.thread.practiceId === practiceId ? held : undefined),
-    subscribed: useIsFocused(),
+    subscribed: useIsSubscribed(),
     staleTime: 0,
     refetchInterval({ state: { data, error } }) {
       if (isNotFoundError(error)) return false;

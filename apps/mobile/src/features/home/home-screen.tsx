@@ -7,6 +7,7 @@ import { Banner } from '../../ui/banner';
 import { ListCard } from '../../ui/card';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { useIsInitialRender } from '../../ui/use-is-initial-render';
 import { MembershipBanner } from '../billing/membership-banner';
 import { FamilyPrompts } from '../families/family-prompts';
 import { NextPlanSession } from '../library/next-plan-session';
@@ -19,7 +20,7 @@ import { NextPracticeCard } from './next-practice-card';
 import { StatusLinks } from './status-links';
 
 /** Keeps the schedule and this week's workouts on the device, whether or not their tabs are opened. */
-function usePrefetchedTabs(): void {
+function TabPrefetcher(): ReactNode {
   const { permissions } = useAccount();
   useBackendQuery('schedule', {});
   useBackendQuery(
@@ -27,15 +28,18 @@ function usePrefetchedTabs(): void {
     { weekStart: getWeekStart(useToday()) },
     { enabled: permissions.train },
   );
+  return null;
 }
 
 export function HomeScreen(): ReactNode {
   const { permissions, suspensionReason } = useAccount();
   const query = useBackendQuery('home', {});
-  usePrefetchedTabs();
+  const isInitialRender = useIsInitialRender();
 
   const home = query.data;
   const [nextPractice, ...laterPractices] = home?.bookedPractices ?? [];
+  // A workout reaches the bottom of a phone's screen.
+  const endsAtWorkout = isInitialRender && Boolean(home?.todaysWorkout);
 
   return (
     <Screen query={query} skeletonHeights={[48, 160, 300]}>
@@ -56,17 +60,22 @@ export function HomeScreen(): ReactNode {
           <PersonalWorkout workout={home.todaysWorkout} />
         </Section>
       )}
-      {permissions.train && <NextPlanSession />}
-      {laterPractices.length > 0 && (
-        <Section title="Also booked">
-          <ListCard>
-            {laterPractices.map((practice) => (
-              <PracticeRow key={practice.id} practice={practice} showDay />
-            ))}
-          </ListCard>
-        </Section>
+      {!endsAtWorkout && (
+        <>
+          {permissions.train && <NextPlanSession />}
+          {laterPractices.length > 0 && (
+            <Section title="Also booked">
+              <ListCard>
+                {laterPractices.map((practice) => (
+                  <PracticeRow key={practice.id} practice={practice} showDay />
+                ))}
+              </ListCard>
+            </Section>
+          )}
+          <HomeLinks />
+        </>
       )}
-      <HomeLinks />
+      {!isInitialRender && <TabPrefetcher />}
     </Screen>
   );
 }

@@ -19,8 +19,12 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useIsInitialRender } from '../../ui/use-is-initial-render';
 import { NOTICE_KIND_ROWS } from './notice-kinds';
 import { useOpenNotice } from './use-open-notice';
+
+/** Enough to fill a phone's screen. */
+const INITIAL_NOTICE_COUNT = 9;
 
 function NoticeRow({ notice, onPress }: { notice: Notice; onPress: () => void }): ReactNode {
   const clock = useClubClock();
@@ -48,6 +52,7 @@ export function NoticesScreen(): ReactNode {
   const query = useBackendQuery('listNotices', {});
   const marking = useBackendMutation('markNoticesRead');
   const notices = query.data?.notices ?? [];
+  const shownNotices = useIsInitialRender() ? notices.slice(0, INITIAL_NOTICE_COUNT) : notices;
   const unreadIds = notices.filter((notice) => !notice.isRead).map((notice) => notice.id);
 
   const settingsAction = {
@@ -75,7 +80,7 @@ export function NoticesScreen(): ReactNode {
       {notices.length > 0 && (
         <>
           <ListCard>
-            {notices.map((notice) => (
+            {shownNotices.map((notice) => (
               <NoticeRow
                 key={notice.id}
                 notice={notice}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ScheduledPractice } from '@runclub/contract/features/practices';
 import { formatDay } from '@runclub/domain/date-format';
 import { PROGRAM_LABELS } from '@runclub/domain/practice';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useAccount } from '../../backend/session';
 import { Badge } from '../../ui/badge';
 import { Column } from '../../ui/layout';
@@ -34,7 +34,10 @@ interface PracticeRowProps {
   showDay?: boolean;
 }
 
-export function PracticeRow({ practice, showDay = false }: PracticeRowProps): ReactNode {
+export const PracticeRow = memo(function PracticeRow({
+  practice,
+  showDay = false,
+}: PracticeRowProps): ReactNode {
   const navigation = useNavigation();
   const { athletes } = useAccount();
   const prefix = showDay ? formatDay(practice.date) : PROGRAM_LABELS[practice.program];
@@ -54,4 +57,4 @@ export function PracticeRow({ practice, showDay = false }: PracticeRowProps): Re
       onPress={() => navigation.navigate('Practice', { practiceId: practice.id })}
     />
   );
-}
+});

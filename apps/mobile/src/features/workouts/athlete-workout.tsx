@@ -1,6 +1,6 @@
 import type { Athlete } from '@runclub/contract/features/accounts';
 import type { Workout } from '@runclub/contract/features/workouts';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { SendToWatchButton } from './send-to-watch-button';
 import { WorkoutCard } from './workout-card';
 
@@ -10,10 +10,13 @@ interface AthleteWorkoutProps {
   athlete: Athlete | undefined;
 }
 
-export function AthleteWorkout({ workout, athlete }: AthleteWorkoutProps): ReactNode {
+export const AthleteWorkout = memo(function AthleteWorkout({
+  workout,
+  athlete,
+}: AthleteWorkoutProps): ReactNode {
   return (
     <WorkoutCard workout={workout} raceTime={athlete?.raceTime ?? null}>
       {athlete && <SendToWatchButton workoutId={workout.id} athleteId={athlete.id} />}
     </WorkoutCard>
   );
-}
+});

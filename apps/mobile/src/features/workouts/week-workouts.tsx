@@ -9,11 +9,15 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { useIsInitialRender } from '../../ui/use-is-initial-render';
 import { AthleteSwitcher, useAthleteSelection } from '../athletes/athlete-switcher';
 import { AthleteWorkout } from './athlete-workout';
 import { useWeekParam, WeekSwitcher } from './week-switcher';
 import { WorkoutDay } from './workout-day';
 import { ZonePaces } from './zone-paces';
+
+/** Enough to fill a phone's screen. */
+const INITIAL_WORKOUT_COUNT = 2;
 
 export function WeekWorkouts(): ReactNode {
   const navigation = useNavigation();
@@ -25,6 +29,7 @@ export function WeekWorkouts(): ReactNode {
   const workouts = query.data?.workouts.filter(
     ({ program }) => !program || ATHLETE_KIND_BY_PROGRAM[program] === athlete?.kind,
   );
+  const shownWorkouts = useIsInitialRender() ? workouts?.slice(0, INITIAL_WORKOUT_COUNT) : workouts;
 
   function openLibrary(): void {
     navigation.navigate('Tabs', { screen: 'Training', params: { view: 'library' } });
@@ -56,7 +61,7 @@ export function WeekWorkouts(): ReactNode {
           action={{ label: 'Browse the library', onPress: openLibrary }}
         />
       )}
-      {workouts?.map((workout) => (
+      {shownWorkouts?.map((workout) => (
         <Column key={workout.id} gap="sm">
           <WorkoutDay date={workout.date} />
           <AthleteWorkout workout={workout} athlete={athlete} />
