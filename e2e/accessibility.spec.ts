@@ -4,7 +4,8 @@ import { runInTransaction } from '@runclub/server/src/context';
 import { expectAccessible, openAs } from './support/actions';
 import { test } from './support/fixtures';
 
-const UNFOCUSABLE_CONTROLS = ':is([role=button], [role=tab], [role=radio], [role=checkbox], [role=link]):not([tabindex="0"], a[href], [aria-disabled=true])';
+const UNFOCUSABLE_CONTROLS =
+  ':is([role=button], [role=tab], [role=radio], [role=checkbox], [role=link]):not([tabindex="0"], a[href], [aria-disabled=true])';
 
 const TAB_PATHS = '/ /schedule /training /training?view=library /community /coach';
 
