@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import type { Input } from '@runclub/contract';
 import type { FastifyInstance } from 'fastify';
 import { runOnce } from 'graphile-worker';
@@ -19,6 +20,7 @@ import { createLocalPayments } from '../../dev/local-payments';
 import { createLocalPushSender } from '../../dev/local-push-sender';
 import { createApp } from '../../src/app';
 import { createContext, runInTransaction } from '../../src/context';
+import { createPool } from '../../src/db/connect';
 import { enrollMembers, type NewMember } from '../../src/features/accounts/enroll-members';
 import { createSession } from '../../src/features/accounts/sessions';
 import { initializeClub } from '../../src/features/club/initialize-club';
@@ -140,7 +142,12 @@ export async function startTestClub(database: TestDatabase, options: TestClubOpt
     async runQueuedJobs() {
       await sql`select from graphile_worker.reschedule_jobs(
         array(select id from graphile_worker.jobs), run_at := now())`.execute(db);
-      await runOnce({ ...createRunnerOptions(dependencies), connectionString: database.url });
+      const pgPool = createPool(database.url, { max: 2 });
+      await runOnce({ ...createRunnerOptions(dependencies), pgPool });
+      // runOnce resolves before the last job's outcome is stored.
+      const lockedJobs = sql`select from graphile_worker.jobs where locked_by is not null`;
+      while ((await lockedJobs.execute(db)).rows.length > 0) await setTimeout(5);
+      await pgPool.end();
     },
 
     async stop() {
