@@ -30,7 +30,6 @@ function createProject(platform, preset) {
     preset: `jest-expo/${platform}`,
     rootDir: import.meta.dirname,
     testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
-    fakeTimers: { enableGlobally: true },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     // The entry that Metro picks for phones.

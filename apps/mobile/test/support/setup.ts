@@ -1,3 +1,5 @@
+// Loaded before the timers are faked: a subclass of Jest's fake Date loses its UTC methods.
+import '@date-fns/utc/date/mini';
 import { configure } from '@testing-library/react-native';
 
 jest.mock(
@@ -17,5 +19,7 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
     },
   };
 });
+
+jest.useFakeTimers();
 
 configure({ asyncUtilTimeout: 15_000 });
