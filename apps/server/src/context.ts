@@ -39,6 +39,9 @@ export interface CallerContext extends Context {
   caller: Caller;
 }
 
+/** For a handler that needs only the caller's id, so that seeds can call it without a session. */
+export type AuthorContext = Context & { caller: Pick<Caller, 'id'> };
+
 export function createContext(dependencies: Dependencies): Context {
   const now = dependencies.ports.clock.getNow();
   const today = convertToClubTime(now, dependencies.settings.timeZone).date;

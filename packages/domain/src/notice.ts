@@ -12,6 +12,11 @@ export const NOTICE_KINDS = [
 ] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
+export interface NoticeText {
+  title: string;
+  body: string;
+}
+
 const MAILED_KINDS: NoticeKind[] = ['practiceChange', 'announcement', 'waitlist', 'membership'];
 
 /** Whether a notice goes by email to a user whom push cannot reach. */

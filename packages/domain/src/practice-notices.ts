@@ -9,6 +9,7 @@ import {
   type WallTime,
 } from './calendar';
 import { formatDay, formatDayAndMonth } from './date-format';
+import type { NoticeText } from './notice';
 import { formatCount } from './text';
 
 const REMINDER_LEAD_MIN = 120;
@@ -24,11 +25,6 @@ export interface NoticePractice {
   startsAt: Date;
   durationMin: number;
   locationText: string;
-}
-
-export interface NoticeText {
-  title: string;
-  body: string;
 }
 
 function formatStart({ date, time }: NoticePractice, pattern: string): string {

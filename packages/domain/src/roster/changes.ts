@@ -4,7 +4,7 @@ import { formatDate } from '../date-format';
 import { type MembershipStatus, type Plan, PLAN_LABELS } from '../membership';
 import type { RosterRow } from './roster';
 
-interface MembershipTerms {
+interface ImportedTerms {
   plan: Plan;
   renewsOn: CalendarDate | null;
 }
@@ -12,7 +12,7 @@ interface MembershipTerms {
 export interface ExistingMember {
   name: string;
   isClaimed: boolean;
-  membership: (MembershipTerms & { status: MembershipStatus }) | null;
+  membership: (ImportedTerms & { status: MembershipStatus }) | null;
 }
 
 export type RowOutcome = 'new' | 'changed' | 'unchanged';
@@ -20,7 +20,7 @@ export type RowOutcome = 'new' | 'changed' | 'unchanged';
 export interface RowChange {
   outcome: RowOutcome;
   /** The terms to store, or null if the membership stays as it is. */
-  terms: MembershipTerms | null;
+  terms: ImportedTerms | null;
   /** How `terms` differ from an existing membership. They name nobody, so they can be logged. */
   termChanges: string[];
   /** What else the admin should know about the row. */
@@ -30,12 +30,12 @@ export interface RowChange {
 /** A row without a date keeps the stored one. A trial never renews. */
 function getTerms(
   { plan, renewsOn }: RosterRow,
-  current?: MembershipTerms | null,
-): MembershipTerms {
+  current?: ImportedTerms | null,
+): ImportedTerms {
   return { plan, renewsOn: plan === 'trial' ? null : (renewsOn ?? current?.renewsOn ?? null) };
 }
 
-function listTermChanges(current: MembershipTerms | null, next: MembershipTerms): string[] {
+function listTermChanges(current: ImportedTerms | null, next: ImportedTerms): string[] {
   if (!current) return [`Plan set to ${PLAN_LABELS[next.plan]}`];
   const changes: string[] = [];
   if (next.plan !== current.plan) {

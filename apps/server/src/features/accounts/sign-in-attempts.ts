@@ -1,8 +1,8 @@
 import type { RefusalReason } from '@runclub/domain/refusal-reason';
 import { checkFailureRate } from '@runclub/domain/sign-in';
 import { subHours } from 'date-fns/subHours';
-import { sql } from 'kysely';
 import { type PublicContext, runInTransaction } from '../../context';
+import { acquireAdvisoryLock } from '../../db/advisory-lock';
 import type { Database } from '../../db/database';
 import { Refusal } from '../../http/refusal';
 import { computeKeyedHash } from '../../keyed-hash';
@@ -41,7 +41,7 @@ export async function runSignInAttempt<Value>(
 ): Promise<Value> {
   const outcome = await runInTransaction(context, async (transaction) => {
     const { db, network, now } = transaction;
-    await sql`select pg_advisory_xact_lock(hashtextextended(${network}, 0))`.execute(db);
+    await acquireAdvisoryLock(db, `sign-in:${network}`);
     const failures = await db
       .selectFrom('sign_in_failures')
       .select('created_at')

@@ -3,6 +3,7 @@ import { formatDate } from '@runclub/domain/date-format';
 import type { MembershipStatus } from '@runclub/domain/membership';
 import { PAST_DUE_DAYS, type RenewalTerms } from '@runclub/domain/membership-schedule';
 import { formatMoney, type Money } from '@runclub/domain/money';
+import type { NoticeText } from '@runclub/domain/notice';
 import { formatCount } from '@runclub/domain/text';
 import type { Context } from '../../context';
 import { enqueueJob } from '../../jobs/job';
@@ -13,12 +14,7 @@ import type { Membership } from './membership-store';
 
 export const MEMBERSHIP_PATH = '/membership';
 
-interface Message {
-  title: string;
-  body: string;
-}
-
-const STATUS_MESSAGES: Partial<Record<MembershipStatus, Message>> = {
+const STATUS_MESSAGES: Partial<Record<MembershipStatus, NoticeText>> = {
   trial: {
     title: 'You have a free trial week',
     body: 'It starts with the first practice that you book.',
@@ -32,7 +28,7 @@ const STATUS_MESSAGES: Partial<Record<MembershipStatus, Message>> = {
   expired: { title: 'Your membership has expired', body: 'You can rejoin at any time.' },
 };
 
-const TRIAL_ENDED: Message = {
+const TRIAL_ENDED: NoticeText = {
   title: 'Your trial has ended',
   body: 'Choose a plan to keep running with the club.',
 };
@@ -40,7 +36,7 @@ const TRIAL_ENDED: Message = {
 async function notifyMember(
   transaction: Context,
   { memberId, claimedOn }: Membership,
-  message: Message,
+  message: NoticeText,
 ): Promise<void> {
   if (!claimedOn) return;
   await queueNotice(transaction, {

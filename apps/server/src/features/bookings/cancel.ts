@@ -4,7 +4,8 @@ import { type CallerContext, runInTransaction } from '../../context';
 import { Refusal } from '../../http/refusal';
 import { assertOwnAthlete } from '../athletes/ownership';
 import { fillOpenSpots } from '../waitlist/fill-open-spots';
-import { loadBookingState, lockPractice } from './store';
+import { lockPractices } from './locks';
+import { loadBookingState } from './store';
 
 /** Idempotent, so that a retry after a lost reply is harmless. */
 export async function cancelBooking(context: CallerContext, key: Input<'cancel'>): Promise<void> {
@@ -12,7 +13,7 @@ export async function cancelBooking(context: CallerContext, key: Input<'cancel'>
 
   await runInTransaction(context, async (transaction) => {
     const { db, now } = transaction;
-    await lockPractice(db, key.practiceId);
+    await lockPractices(db, [key.practiceId]);
     const { statuses, startsAt } = await loadBookingState(db, key.practiceId, [key.athleteId]);
     const status = statuses[key.athleteId];
     if (!status || status === 'cancelled') return;

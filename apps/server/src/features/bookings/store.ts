@@ -30,10 +30,6 @@ interface BookingState extends BookablePractice {
   statuses: Record<string, BookingStatus | null>;
 }
 
-export function lockPractice(db: Database, practiceId: string): Promise<void> {
-  return lockPractices(db, [practiceId]);
-}
-
 /** Null if the athlete never booked the practice. */
 export function selectBookingStatus(
   practiceId: string | Expression<string>,

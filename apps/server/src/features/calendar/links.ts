@@ -1,5 +1,6 @@
 import type { Input, Output } from '@runclub/contract';
 import type { CallerContext, Context } from '../../context';
+import type { Database } from '../../db/database';
 import { NotFound } from '../../http/refusal';
 import { computeKeyedHash } from '../../keyed-hash';
 import type { Settings } from '../../settings';
@@ -24,14 +25,19 @@ export async function getCalendarFeed(context: CallerContext): Promise<Output<'g
   return { url: `${settings.publicUrl}/feeds/bookings/${caller.id}/${fileName}` };
 }
 
+/** Disables the user's current feed address. */
+export async function rotateFeedAddress(db: Database, userId: string): Promise<void> {
+  await db
+    .updateTable('users')
+    .set('calendar_feed_version', (eb) => eb('calendar_feed_version', '+', 1))
+    .where('id', '=', userId)
+    .execute();
+}
+
 export async function resetCalendarFeed(
   context: CallerContext,
 ): Promise<Output<'resetCalendarFeed'>> {
-  await context.db
-    .updateTable('users')
-    .set('calendar_feed_version', (eb) => eb('calendar_feed_version', '+', 1))
-    .where('id', '=', context.caller.id)
-    .execute();
+  await rotateFeedAddress(context.db, context.caller.id);
   return getCalendarFeed(context);
 }
 

@@ -1,7 +1,7 @@
 /** A calendar leaves the club's control, so it names no athlete and omits the free-text description. */
 import { addDays } from '@runclub/domain/calendar';
 import { PROGRAM_LABELS } from '@runclub/domain/practice';
-import { addMinutes } from 'date-fns/addMinutes';
+import { getEnd } from '@runclub/domain/practice-notices';
 import { secondsInHour } from 'date-fns/constants';
 import { ICalCalendar, type ICalEventData, ICalEventStatus } from 'ical-generator';
 import { type Expression, sql } from 'kysely';
@@ -29,7 +29,7 @@ async function listEvents(
     sequence: practice.revision,
     stamp: now,
     start: practice.startsAt,
-    end: addMinutes(practice.startsAt, practice.durationMin),
+    end: getEnd(practice),
     // Several calendar apps ignore the status, so the title repeats it.
     summary: practice.cancelled_at ? `Cancelled: ${practice.title}` : practice.title,
     status: practice.cancelled_at ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,

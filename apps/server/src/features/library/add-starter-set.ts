@@ -1,18 +1,17 @@
-import { sql } from 'kysely';
-import { runInTransaction } from '../../context';
+import { type AuthorContext, runInTransaction } from '../../context';
+import { acquireAdvisoryLock } from '../../db/advisory-lock';
 import { matchAny } from '../../db/expressions';
 import { saveRoutine } from './save-routine';
 import { saveTrainingPlan } from './save-training-plan';
 import { createStarterPlans } from './starter-plans';
 import { STARTER_ROUTINES } from './starter-routines';
-import type { AuthorContext } from './store';
 
 /** Adds the starter routines and plans, once for each club. */
 export function addStarterSet(context: AuthorContext): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     const { db } = transaction;
     // Of two concurrent calls, the second must see the items of the first.
-    await sql`select pg_advisory_xact_lock(hashtext('addStarterSet'))`.execute(db);
+    await acquireAdvisoryLock(db, 'starter-set');
     const existing = await db
       .selectFrom('library_items')
       .select('id')

@@ -1,9 +1,9 @@
 import type { Input, Output } from '@runclub/contract';
 import { type Exercise, isClipId } from '@runclub/domain/library';
-import { type Context, runInTransaction } from '../../context';
+import { type AuthorContext, type Context, runInTransaction } from '../../context';
 import { matchAny } from '../../db/expressions';
 import { InvalidInput } from '../../http/refusal';
-import { type AuthorContext, saveItem } from './store';
+import { saveItem } from './store';
 
 /** Keeps the exercises' uploads from the purge job, and refuses one that it has already removed. */
 async function retainUploads({ db, now }: Context, exercises: Exercise[]): Promise<void> {

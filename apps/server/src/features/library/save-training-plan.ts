@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Input, Output } from '@runclub/contract';
 import { countSessions } from '@runclub/domain/training-plan';
-import { runInTransaction } from '../../context';
+import { type AuthorContext, runInTransaction } from '../../context';
 import type { Database } from '../../db/database';
 import { matchAny } from '../../db/expressions';
 import { InvalidInput, NotFound } from '../../http/refusal';
-import { type AuthorContext, saveItem } from './store';
+import { saveItem } from './store';
 
 type Weeks = Input<'saveTrainingPlan'>['weeks'];
 

@@ -1,13 +1,10 @@
 import { ROUTINE_CATEGORIES } from '@runclub/domain/library';
 import type { PlanWeek } from '@runclub/domain/training-plan';
 import { type Insertable, type RawBuilder, sql } from 'kysely';
-import type { Context } from '../../context';
+import type { AuthorContext } from '../../context';
 import type { Tables } from '../../db/database';
 import { matchAny } from '../../db/expressions';
 import { NotFound } from '../../http/refusal';
-
-/** Of the caller, saving needs only the author's id. */
-export type AuthorContext = Context & { caller: { id: string } };
 
 /** The weeks of the `library_items` row in scope. */
 export function selectPlanWeeks(): RawBuilder<PlanWeek[]> {

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { acquireAdvisoryLock } from '../../db/advisory-lock';
 import { Refusal } from '../../http/refusal';
 import { listStaffIds } from '../accounts/staff';
 
@@ -14,7 +14,7 @@ const LAST_ADMIN = {
  * step down at once cannot each count the other.
  */
 export async function assertNotLastAdmin({ db }: Context, memberId: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended('last-admin', 0))`.execute(db);
+  await acquireAdvisoryLock(db, 'last-admin');
   const adminIds = await listStaffIds(db, 'admin');
   if (adminIds.length === 1 && adminIds[0] === memberId) throw new Refusal(LAST_ADMIN);
 }

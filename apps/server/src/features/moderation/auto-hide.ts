@@ -1,9 +1,9 @@
 import { AUTO_HIDE_REPORT_COUNT } from '@runclub/domain/moderation';
-import { type Context, runInTransaction } from '../../context';
+import type { Context } from '../../context';
 import { matchAny } from '../../db/expressions';
 import type { Job } from '../../jobs/job';
 import { changeVisibility } from './change-visibility';
-import { lockContent, type LockedContent, selectOpenReports } from './store';
+import { type LockedContent, selectOpenReports, updateEachContent } from './store';
 
 export async function applyAutoHide(transaction: Context, content: LockedContent): Promise<void> {
   if (content.visibility !== 'visible') return;
@@ -33,11 +33,6 @@ export const autoHideJob: Job = {
       .where('visibility', '=', 'visible')
       .execute();
 
-    for (const target of targets) {
-      await runInTransaction(context, async (transaction) => {
-        const content = await lockContent(transaction.db, target);
-        if (content) await applyAutoHide(transaction, content);
-      });
-    }
+    await updateEachContent(context, targets, applyAutoHide);
   },
 };

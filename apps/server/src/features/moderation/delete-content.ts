@@ -6,7 +6,7 @@ import { NotFound } from '../../http/refusal';
 import type { Job } from '../../jobs/job';
 import { erasePostPhotos } from '../wall/erase-photos';
 import { CONTENT_TABLES } from './content';
-import { lockContent, type LockedContent, selectOpenReports } from './store';
+import { lockContent, type LockedContent, selectOpenReports, updateEachContent } from './store';
 
 /** Includes the reports on a post's comments, which would be deleted with the post. */
 async function hasOpenReports(db: Database, contentId: string): Promise<boolean> {
@@ -52,11 +52,6 @@ export const purgeDeletedContentJob: Job = {
       .where('visibility', '=', sql.lit('deleted'))
       .execute();
 
-    for (const target of targets) {
-      await runInTransaction(context, async (transaction) => {
-        const content = await lockContent(transaction.db, target);
-        if (content) await removeContent(transaction, content);
-      });
-    }
+    await updateEachContent(context, targets, removeContent);
   },
 };

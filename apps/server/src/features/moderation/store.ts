@@ -1,6 +1,7 @@
 import type { ContentTarget } from '@runclub/contract/features/moderation';
 import type { ContentType, Visibility } from '@runclub/domain/content';
 import { type SelectQueryBuilder, sql } from 'kysely';
+import { type Context, runInTransaction } from '../../context';
 import type { Database, Tables } from '../../db/database';
 import { CONTENT_TABLES } from './content';
 
@@ -32,6 +33,20 @@ export async function lockContent(
     .where('type', '=', targetType)
     .where('id', '=', targetId)
     .executeTakeFirst();
+}
+
+/** Calls `callback` for each of `targets` that still exists, each in a transaction of its own. */
+export async function updateEachContent(
+  context: Context,
+  targets: ContentTarget[],
+  callback: (transaction: Context, content: LockedContent) => Promise<void>,
+): Promise<void> {
+  for (const target of targets) {
+    await runInTransaction(context, async (transaction) => {
+      const content = await lockContent(transaction.db, target);
+      if (content) await callback(transaction, content);
+    });
+  }
 }
 
 /** The status is a literal, so that a prepared plan can use the index `content_reports_open`. */

@@ -2,7 +2,7 @@ import type { Input, Output } from '@runclub/contract';
 import { formatPracticeLabel } from '@runclub/domain/practice-notices';
 import { subMinutes } from 'date-fns/subMinutes';
 import { sql } from 'kysely';
-import { type Context, runInTransaction } from '../../context';
+import { type AuthorContext, type Context, runInTransaction } from '../../context';
 import { IS_PARTICIPANT } from '../bookings/store';
 import { NOTICE_PRACTICE_COLUMNS } from '../practices/store';
 import { isInClubAudience } from './announcement-audience';
@@ -12,7 +12,6 @@ import { type NewNotice, queueNotice } from './queue-notice';
 /** The same text within this time is a retry after a lost reply. */
 const RETRY_WINDOW_MIN = 10;
 
-type AuthorContext = Context & { caller: { id: string } };
 type AnnouncementNotice = Pick<NewNotice, 'kind' | 'body' | 'actorId' | 'announcementId'>;
 
 async function notifyClub(transaction: Context, notice: AnnouncementNotice): Promise<void> {

@@ -1,5 +1,5 @@
-import type { NoticeKind } from '@runclub/domain/notice';
-import { getEnd, type NoticePractice, type NoticeText } from '@runclub/domain/practice-notices';
+import type { NoticeKind, NoticeText } from '@runclub/domain/notice';
+import { getEnd, type NoticePractice } from '@runclub/domain/practice-notices';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';

@@ -3,13 +3,14 @@ import type { ExistingMember } from '@runclub/domain/roster/changes';
 import type { RosterRow } from '@runclub/domain/roster/roster';
 import { normalizeSearchText } from '@runclub/domain/text';
 import { sql } from 'kysely';
+import { acquireAdvisoryLock } from '../../db/advisory-lock';
 import type { Database } from '../../db/database';
 import { matchAny } from '../../db/expressions';
 import { selectIsClaimed, selectMembership } from '../members/store';
 
 /** Serializes imports, which would deadlock if they inserted the same addresses in another order. */
 export async function lockImports(db: Database): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended('roster-import', 0))`.execute(db);
+  await acquireAdvisoryLock(db, 'roster-import');
 }
 
 /** A claim takes the same lock, so nobody claims between the import's read and its write. */

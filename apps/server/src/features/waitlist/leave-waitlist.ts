@@ -1,7 +1,7 @@
 import type { Input } from '@runclub/contract';
 import { type CallerContext, runInTransaction } from '../../context';
 import { assertOwnAthlete } from '../athletes/ownership';
-import { lockPractice } from '../bookings/store';
+import { lockPractices } from '../bookings/locks';
 
 /** Idempotent. The lock keeps a promotion from booking an athlete who has already left. */
 export async function leaveWaitlist(
@@ -10,7 +10,7 @@ export async function leaveWaitlist(
 ): Promise<void> {
   assertOwnAthlete(context.caller, athleteId);
   await runInTransaction(context, async ({ db }) => {
-    await lockPractice(db, practiceId);
+    await lockPractices(db, [practiceId]);
     await db
       .deleteFrom('waitlist_entries')
       .where('practice_id', '=', practiceId)

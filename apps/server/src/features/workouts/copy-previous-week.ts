@@ -4,6 +4,7 @@ import type { Workout } from '@runclub/contract/features/workouts';
 import { addDays, getWeekStart } from '@runclub/domain/calendar';
 import { sql } from 'kysely';
 import { type CallerContext, runInTransaction } from '../../context';
+import { acquireAdvisoryLock } from '../../db/advisory-lock';
 import type { Database } from '../../db/database';
 import { selectWeekWorkouts } from './store';
 
@@ -50,7 +51,7 @@ export function copyPreviousWeek(
   const weekStart = getWeekStart(input.weekStart);
   return runInTransaction(context, async ({ db, caller }) => {
     // Of two concurrent calls, the second must see the copies of the first.
-    await sql`select pg_advisory_xact_lock(hashtext('copyPreviousWeek'))`.execute(db);
+    await acquireAdvisoryLock(db, 'copy-previous-week');
     const originals = await selectWeekWorkouts(db, addDays(weekStart, -7)).execute();
     const existing = await selectWeekWorkouts(db, weekStart).execute();
     const copies = originals
