@@ -14,28 +14,39 @@ export interface SignedPathParams {
   fileName: string;
 }
 
+interface SignatureScope {
+  prefix: string;
+  /** A path is valid only while this has the value with which it was signed. */
+  state?: string;
+}
+
 function computeSignature(
   { settings }: Context,
-  prefix: string,
+  { prefix, state = '' }: SignatureScope,
   expiresAt: string,
   fileName: string,
 ): string {
-  return computeKeyedHash(settings, 'signedPath', `${prefix}/${expiresAt}/${fileName}`);
+  return computeKeyedHash(settings, 'signedPath', `${prefix}/${expiresAt}/${fileName}/${state}`);
 }
 
 /** Expires at the end of the next clock hour, so the path is constant, and cacheable, for an hour. */
-export function createSignedPath(context: Context, prefix: string, fileName: string): string {
+export function createSignedPath(
+  context: Context,
+  scope: SignatureScope,
+  fileName: string,
+): string {
   const hourIndex = Math.floor(getUnixTime(context.now) / secondsInHour);
   const expiresAt = String((hourIndex + 2) * secondsInHour);
-  return `${prefix}/${expiresAt}/${computeSignature(context, prefix, expiresAt, fileName)}/${fileName}`;
+  const signature = computeSignature(context, scope, expiresAt, fileName);
+  return `${scope.prefix}/${expiresAt}/${signature}/${fileName}`;
 }
 
 /** Returns zero if the path has expired or its signature is wrong. */
 export function getRemainingValiditySec(
   context: Context,
-  prefix: string,
+  scope: SignatureScope,
   { expiresAt, signature, fileName }: SignedPathParams,
 ): number {
-  if (!areHashesEqual(signature, computeSignature(context, prefix, expiresAt, fileName))) return 0;
+  if (!areHashesEqual(signature, computeSignature(context, scope, expiresAt, fileName))) return 0;
   return Math.max(0, Number(expiresAt) - getUnixTime(context.now));
 }

@@ -22,6 +22,13 @@ async function uploadAndInspect(club, file: Buffer) {
   return inspectImage(await downloadPhoto(club, photo.url));
 }
 
+/** Returns the coach who hid it. */
+async function hidePost(club, targetId: string) {
+  const coach = await club.addUser({ role: 'coach' });
+  await coach.call('reviewContent', { targetType: 'post', targetId, decision: 'hide' });
+  return coach;
+}
+
 async function postPhoto(club) {
   const user = await club.addUser();
   const photo = await uploadPhoto(club, user);
@@ -179,6 +186,18 @@ describe('a photo’s address', () => {
     const { photo } = await postPhoto(club);
     club.clock.advance({ hours: 2 });
     expect((await fetch(club.url + photo.url)).status).toBe(404);
+  });
+
+  test('stops working when a coach hides the post', async ({ club }) => {
+    const { photo, postId } = await postPhoto(club);
+    await hidePost(club, postId);
+    expect((await fetch(club.url + photo.url)).status).toBe(404);
+  });
+
+  test('is issued anew to the coach who reviews a hidden post', async ({ club }) => {
+    const coach = await hidePost(club, (await postPhoto(club)).postId);
+    const { items } = await coach.call('listHiddenContent');
+    expect((await fetch(club.url + items[0].photos[0].url)).status).toBe(200);
   });
 
   test.for([

@@ -18,5 +18,5 @@ export async function getVideoPath(
       .executeTakeFirst();
     if (!upload) throw new NotFound('video');
   }
-  return { path: createSignedPath(context, VIDEOS_PATH, getVideoFileName(videoId)) };
+  return { path: createSignedPath(context, { prefix: VIDEOS_PATH }, getVideoFileName(videoId)) };
 }

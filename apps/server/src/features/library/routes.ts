@@ -39,7 +39,8 @@ export async function registerLibraryRoutes(
 
   app.get<{ Params: SignedPathParams }>(VIDEOS_PATH + SIGNED_PATH_PATTERN, ({ params }, reply) => {
     const context = createContext(dependencies);
-    if (getRemainingValiditySec(context, VIDEOS_PATH, params) === 0) throw new NotFound('video');
+    const validitySec = getRemainingValiditySec(context, { prefix: VIDEOS_PATH }, params);
+    if (validitySec === 0) throw new NotFound('video');
     return reply.sendFile(params.fileName, getVideoDirectory(context.settings, params.fileName));
   });
 }

@@ -1,17 +1,17 @@
 import type { ExportedFile } from '@runclub/contract/exported-file';
 import type { CallerContext } from '../../context';
-import { addPhotoUrls } from '../wall/photo-urls';
+import { addPhotoUrls, selectPhotoVisibility } from '../wall/photo-urls';
 import { selectPersonalData } from './personal-data';
 
 async function listPhotoLinks(context: CallerContext): Promise<object[]> {
   const photos = await context.db
     .selectFrom('photos')
-    .select(['id', 'post_id', 'width', 'height'])
+    .select(['id', 'post_id', 'width', 'height', selectPhotoVisibility().as('visibility')])
     .where('owner_id', '=', context.caller.id)
     .execute();
   return photos.map((photo) => ({
     post_id: photo.post_id,
-    url: context.settings.publicUrl + addPhotoUrls(context, photo).url,
+    url: context.settings.publicUrl + addPhotoUrls(context, photo, photo.visibility).url,
   }));
 }
 

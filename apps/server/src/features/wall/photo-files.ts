@@ -9,6 +9,10 @@ export function getPhotoFileName(photoId: string, variant: PhotoVariant): string
   return `${photoId}-${variant}.jpg`;
 }
 
+export function parsePhotoId(fileName: string): string {
+  return fileName.slice(0, fileName.lastIndexOf('-'));
+}
+
 export function getPhotoPath(settings: Settings, fileName: string): string {
   return join(settings.mediaDirectory, 'photos', fileName);
 }

@@ -5,13 +5,9 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { createContext, type Dependencies } from '../../context';
 import { authorizeRequest } from '../../http/authorize';
 import { InvalidInput, NotFound, Refusal } from '../../http/refusal';
-import {
-  getRemainingValiditySec,
-  SIGNED_PATH_PATTERN,
-  type SignedPathParams,
-} from '../../signed-path';
+import { SIGNED_PATH_PATTERN, type SignedPathParams } from '../../signed-path';
 import { getPhotoPath } from './photo-files';
-import { addPhotoUrls } from './photo-urls';
+import { addPhotoUrls, getPhotoUrlValiditySec } from './photo-urls';
 import { savePhoto } from './save-photo';
 
 const MAX_UPLOAD_MEGABYTES = 10;
@@ -45,13 +41,13 @@ export async function registerWallRoutes(
     const context = createContext(dependencies);
     const caller = await authorizeRequest(context, request, 'writeWall');
     const photo = await savePhoto(context, caller.id, await readUploadedFile(request));
-    return addPhotoUrls(context, photo);
+    return addPhotoUrls(context, photo, 'visible');
   });
 
   app.get<{ Params: SignedPathParams }>(
     PHOTOS_PATH + SIGNED_PATH_PATTERN,
     async ({ params }, reply) => {
-      const validitySec = getRemainingValiditySec(createContext(dependencies), PHOTOS_PATH, params);
+      const validitySec = await getPhotoUrlValiditySec(createContext(dependencies), params);
       if (validitySec === 0) throw new NotFound('photo');
 
       const path = getPhotoPath(dependencies.settings, params.fileName);

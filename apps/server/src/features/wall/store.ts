@@ -51,6 +51,6 @@ export function getCommentNoticeKey(postId: string): string {
 export function buildPost(context: Context, { content, photos }: PostRow): Post {
   return {
     ...addClubTime(context, content),
-    photos: photos.map((photo) => addPhotoUrls(context, photo)),
+    photos: photos.map((photo) => addPhotoUrls(context, photo, content.visibility)),
   };
 }
