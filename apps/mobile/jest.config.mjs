@@ -9,7 +9,6 @@ const TRANSPILED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
-  '@shopify/flash-list',
   'burnt',
   'gifted-charts-core',
   'lucide-react-native',

@@ -77,7 +77,7 @@ test('unsaved time trial times survive a restart offline', async () => {
   const path = `practices/${PRACTICE_ID}/time-trial`;
   const { backend, device } = renderApp({ path, backend: createMemoryBackend('coach') });
   await fillField('Time for Ben Okafor', '1958');
-  await waitFor(() => expect(device.storage.items.get('query-cache')).toContain('"1958"'));
+  await waitFor(() => expect(device.readStoredCache()).toContain('"1958"'));
   screen.unmount();
 
   backend.isOffline = true;

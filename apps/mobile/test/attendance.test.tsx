@@ -16,9 +16,7 @@ function getServerRoster({ store }) {
 }
 
 function waitForStoredRoster(device) {
-  return waitFor(() =>
-    expect(device.storage.items.get('query-cache')).toMatch(/^(?=.*"roster")(?=.*Zoë Park)/),
-  );
+  return waitFor(() => expect(device.readStoredCache()).toMatch(/^(?=.*"roster")(?=.*Zoë Park)/));
 }
 
 test('one tap checks an athlete in', async () => {
@@ -116,7 +114,7 @@ test('a stored roster expires after three days', async () => {
   backend.isOffline = true;
   renderSession({ backend, device });
 
-  await waitFor(() => expect(device.storage.items.get('query-cache')).not.toContain('Ben Okafor'));
+  await waitFor(() => expect(device.readStoredCache()).not.toContain('Ben Okafor'));
 });
 
 test('stored rosters are wiped when the coach role is gone', async () => {
@@ -126,7 +124,7 @@ test('stored rosters are wiped when the coach role is gone', async () => {
   backend.store.account = createMemoryBackend('member').store.account;
   act(() => device.emitReconnect());
 
-  await waitFor(() => expect(device.storage.items.get('query-cache')).not.toContain('Ben Okafor'));
+  await waitFor(() => expect(device.readStoredCache()).not.toContain('Ben Okafor'));
 });
 
 test('signing out warns about a check-in that has not synced', async () => {

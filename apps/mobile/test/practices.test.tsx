@@ -32,7 +32,7 @@ test('a refused booking shows the refusal as a toast', async () => {
 
 test('the schedule is readable after a restart offline', async () => {
   const { backend, device } = renderApp({ path: 'schedule' });
-  await waitFor(() => expect(device.storage.items.get('query-cache')).toContain('Track night'));
+  await waitFor(() => expect(device.readStoredCache()).toContain('Track night'));
   screen.unmount();
 
   backend.isOffline = true;

@@ -54,7 +54,12 @@ export function changeRoster(store: Store, change: RosterChange) {
 export function createAttendanceFunctions(store: Store): MemoryFunctions {
   return {
     roster: ({ practiceId }) => getRoster(store, practiceId),
-    listClubAthletes: () => ({ athletes: CLUB_ATHLETES }),
+    listClubAthletes: () => ({
+      athletes: CLUB_ATHLETES,
+      isIncremental: false,
+      removedIds: [],
+      cursor: '1.1',
+    }),
     listPastPractices: ({ before }) => ({
       practices: store.practices
         .filter(({ date }) => date < before)

@@ -42,6 +42,8 @@ export function createMemoryDevice() {
 
   return {
     ...device,
+    readStoredCache: () =>
+      [...device.storage.items].filter(([key]) => key.startsWith('query-cache')).join(),
     toasts,
     exportedFiles,
     emitReconnect: () => reconnectListeners.forEach((listener) => listener()),
