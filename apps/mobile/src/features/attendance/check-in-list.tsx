@@ -5,7 +5,7 @@ import { matchesSearch } from '@runclub/domain/text';
 import Search from 'lucide-react-native/icons/search';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactNode, useCallback, useDeferredValue, useState } from 'react';
+import { memo, type ReactNode, useCallback, useState } from 'react';
 import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -73,13 +73,10 @@ interface CheckInListProps {
   picker?: ReactNode;
 }
 
+type SearchableRosterProps = CheckInListProps & Pick<LiveRoster, 'query' | 'roster'>;
+
 /** One search finds both the booked athletes and, below them, possible walk-ins. */
-const SearchableRoster = memo(function SearchableRoster({
-  practiceId,
-  picker,
-  listedRoster,
-}: CheckInListProps & { listedRoster: LiveRoster }): ReactNode {
-  const { query, roster } = listedRoster;
+function SearchableRoster({ practiceId, picker, query, roster }: SearchableRosterProps): ReactNode {
   const queueChange = useQueueChange(practiceId);
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
@@ -93,13 +90,12 @@ const SearchableRoster = memo(function SearchableRoster({
   if (!roster) return <Screen query={query} header={picker} skeletonHeights={[56, 66, 50, 204]} />;
 
   const { practice, entries } = roster;
-  const entriesById = new Map(entries.map((entry) => [entry.athleteId, entry]));
+  const rosterIds = new Set(entries.map(({ athleteId }) => athleteId));
 
   function renderRow(athlete: ClubAthlete): ReactNode {
     const { athleteId } = athlete;
-    const entry = entriesById.get(athleteId);
-    return entry ? (
-      <LiveRosterRow key={athleteId} listedEntry={entry} onChange={markAttendance} />
+    return rosterIds.has(athleteId) ? (
+      <LiveRosterRow key={athleteId} athleteId={athleteId} onChange={markAttendance} />
     ) : (
       <WalkInRow key={athleteId} athlete={athlete} onAdd={() => markAttendance(athleteId, true)} />
     );
@@ -137,20 +133,30 @@ const SearchableRoster = memo(function SearchableRoster({
       )}
     </AthleteList>
   );
+}
+
+/** All that `SearchableRoster` shows. The rows and the head count read the rest from the context. */
+function listShownValues({ practiceId, picker, query, roster }: SearchableRosterProps): unknown[] {
+  const { title, date, time, program, cancelled } = roster?.practice ?? {};
+  const rows = roster?.entries.flatMap(({ athleteId, name, isWalkIn }) => [
+    athleteId,
+    name,
+    isWalkIn,
+  ]);
+  return [practiceId, picker, query.error, title, date, time, program, cancelled, ...(rows ?? [])];
+}
+
+/** A tap, its acknowledgement and a poll each render only the changed rows and the head count. */
+const MemoizedRoster = memo(SearchableRoster, (previous, next) => {
+  const [before, after] = [listShownValues(previous), listShownValues(next)];
+  return before.length === after.length && before.every((value, index) => value === after[index]);
 });
 
-/** A tap renders only its row and the head count. The rest of the list follows in the background. */
-export function CheckInList({ practiceId, picker }: CheckInListProps): ReactNode {
-  const liveRoster = useRoster(practiceId);
-  const deferredRoster = useDeferredValue(liveRoster);
-  const isSamePractice = deferredRoster.roster?.practice.id === practiceId;
+export function CheckInList(props: CheckInListProps): ReactNode {
+  const liveRoster = useRoster(props.practiceId);
   return (
     <LiveRosterContext value={liveRoster}>
-      <SearchableRoster
-        practiceId={practiceId}
-        picker={picker}
-        listedRoster={isSamePractice ? deferredRoster : liveRoster}
-      />
+      <MemoizedRoster {...props} query={liveRoster.query} roster={liveRoster.roster} />
     </LiveRosterContext>
   );
 }

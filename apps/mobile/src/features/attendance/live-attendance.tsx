@@ -1,4 +1,3 @@
-import type { RosterEntry } from '@runclub/contract/features/attendance';
 import type { ReactNode } from 'react';
 import { createRequiredContext } from '../../required-context';
 import { RosterRow } from './athlete-row';
@@ -15,15 +14,14 @@ export function LiveHeadCount(): ReactNode {
 }
 
 interface LiveRosterRowProps {
-  /** The list's copy, which can be one render behind. */
-  listedEntry: RosterEntry;
+  athleteId: string;
   onChange: (athleteId: string, attended: boolean) => void;
 }
 
-export function LiveRosterRow({ listedEntry, onChange }: LiveRosterRowProps): ReactNode {
+export function LiveRosterRow({ athleteId, onChange }: LiveRosterRowProps): ReactNode {
   const { roster, isPending } = useLiveRoster();
-  const { athleteId } = listedEntry;
-  const entry = roster?.entries.find((other) => other.athleteId === athleteId) ?? listedEntry;
+  const entry = roster?.entries.find((other) => other.athleteId === athleteId);
+  if (!entry) return null;
   return (
     <RosterRow
       entry={entry}
