@@ -30,9 +30,24 @@ export function id(): StringSchema<string> {
   return checkedString((value) => UUID_PATTERN.test(value), 'This is not a valid id');
 }
 
-/** The previous page's `nextCursor`, which is a decimal integer. Omitted for the first page. */
+/** A cursor that an earlier call returned. Omitted in the first call. */
+export function cursor(pattern: RegExp): StringSchema {
+  return checkedString((value) => pattern.test(value), 'This is not a cursor').optional();
+}
+
+/** The previous page's `nextCursor`, which is a decimal integer. */
 export function pageCursor(): StringSchema {
-  return checkedString((value) => /^\d{1,15}$/.test(value), 'This is not a cursor').optional();
+  return cursor(/^\d{1,15}$/);
+}
+
+/** An idempotency key. */
+export function requestId(): StringSchema {
+  return text(64).min(1).optional();
+}
+
+/** The revision of the record that an edit started from. If it is given, a stale one is refused. */
+export function revision(): NumberSchema {
+  return integer(0, 1_000_000).optional();
 }
 
 export function calendarDate(): StringSchema<string> {

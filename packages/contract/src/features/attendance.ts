@@ -5,7 +5,7 @@ import type { PacedAthlete, PaceGroup } from '@runclub/domain/pace-groups';
 import type { AthleteKind } from '@runclub/domain/practice';
 import { boolean, object } from 'yup';
 import { declareOutput, type FeatureContract, NO_OUTPUT } from '../define';
-import { calendarDate, id, instant } from '../fields';
+import { calendarDate, cursor, id, instant } from '../fields';
 import type { PracticeSummary } from './practices';
 import type { Workout } from './workouts';
 
@@ -40,6 +40,16 @@ export interface Roster {
   groups: PaceGroup[];
 }
 
+export interface ClubAthletePage {
+  /** Ordered by name. */
+  athletes: ClubAthlete[];
+  /** True if `athletes` are only those that changed since the input's `cursor`. */
+  isIncremental: boolean;
+  /** Those who left the list since the input's `cursor`. Empty unless `isIncremental`. */
+  removedIds: string[];
+  cursor: string;
+}
+
 const ROSTER_OFFLINE_DAYS = 3;
 
 /** `at` is the time of the tap. Of two marks for one athlete, the later tap wins. */
@@ -55,8 +65,8 @@ export const attendanceContract = {
   /** The whole club by name, unclaimed members included, so that the app can search it offline. */
   listClubAthletes: {
     access: 'coach',
-    input: object({}),
-    output: declareOutput<{ athletes: ClubAthlete[] }>(),
+    input: object({ cursor: cursor(/^[\d-]{1,30}\.\d{1,15}$/) }),
+    output: declareOutput<ClubAthletePage>(),
     offlineDays: ROSTER_OFFLINE_DAYS,
   },
   /** One page of the dates that precede `before`, newest first. */

@@ -19,7 +19,7 @@ import {
 import type { RefusalReason } from '@runclub/domain/refusal-reason';
 import { boolean, object } from 'yup';
 import { declareOutput, type FeatureContract, NO_OUTPUT } from '../define';
-import { calendarDate, choice, id, integer, text } from '../fields';
+import { calendarDate, choice, id, integer, revision, text } from '../fields';
 import type { MembershipSummary } from './accounts';
 
 /** What a payment would buy today. */
@@ -103,7 +103,7 @@ const checkoutInput = object({
 const adminChangeInput = object({
   memberId: id(),
   /** The revision that the admin saw, or 0 for no membership. A stale one is refused. */
-  revision: integer(0, 1_000_000).optional(),
+  revision: revision(),
 });
 
 const CONFLICT_CODES = ['paymentUnavailable', 'paymentInProgress', 'membershipChanged'] as const;

@@ -3,7 +3,7 @@ import type { ChatState } from '@runclub/domain/chat';
 import { object } from 'yup';
 import { type Content, contentFields } from '../content';
 import { declareOutput, type FeatureContract } from '../define';
-import { checkedString, id, integer } from '../fields';
+import { cursor, id, integer } from '../fields';
 
 export interface Thread {
   /** `practice_<practiceId>` */
@@ -55,10 +55,7 @@ export const chatContract = {
     access: 'readChat',
     input: object({
       practiceId: id(),
-      cursor: checkedString(
-        (value) => CURSOR_PATTERN.test(value),
-        'This is not a cursor',
-      ).optional(),
+      cursor: cursor(CURSOR_PATTERN),
       limit: integer(1, 10_000).optional(),
     }),
     output: declareOutput<MessagePage>(),
@@ -68,5 +65,6 @@ export const chatContract = {
     input: object({ practiceId: id(), ...contentFields }),
     output: declareOutput<{ id: string }>(),
     refusals: ['chatNotOpen', 'chatReadOnly'],
+    isDeduplicated: true,
   },
 } as const satisfies FeatureContract;

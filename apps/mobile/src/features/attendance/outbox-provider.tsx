@@ -1,4 +1,3 @@
-import type { Output } from '@runclub/contract';
 import type { Roster } from '@runclub/contract/features/attendance';
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import {
@@ -13,6 +12,7 @@ import { getQueryKey } from '../../backend/query-options';
 import { type Api, useApi, useSession } from '../../backend/session';
 import { type Device, useDevice } from '../../device/device';
 import { createRequiredContext } from '../../required-context';
+import { getCachedClubAthletes } from './club-athletes';
 import { Outbox } from './outbox';
 import { createOutboxStore, type OutboxItem } from './outbox-store';
 import { applyChange, type RosterChange } from './roster-change';
@@ -31,15 +31,11 @@ async function applyToCachedRoster(queryClient: QueryClient, change: RosterChang
 
   // A response that is in flight may predate the change.
   await queryClient.cancelQueries({ queryKey });
-  const club = queryClient.getQueryData<Output<'listClubAthletes'>>(
-    getQueryKey('listClubAthletes', {}),
-  );
+  const clubAthletes = getCachedClubAthletes(queryClient);
   queryClient.setQueryData<Roster>(
     queryKey,
-    (roster) => roster && applyChange(roster, change, club?.athletes),
-    {
-      updatedAt: state.dataUpdatedAt,
-    },
+    (roster) => roster && applyChange(roster, change, clubAthletes),
+    { updatedAt: state.dataUpdatedAt },
   );
 }
 
@@ -61,10 +57,7 @@ function createOutbox(
     onRefusal: (message) => showError(`A roster change wasn’t saved. ${message}`),
     onDrained() {
       // Online, this follows every tap. So only the roster refetches now, and reports when next shown.
-      void queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => queryKey[0] !== 'listClubAthletes',
-        refetchType: 'none',
-      });
+      void queryClient.invalidateQueries({ refetchType: 'none' });
       void queryClient.invalidateQueries({ queryKey: ['roster'] });
     },
   });

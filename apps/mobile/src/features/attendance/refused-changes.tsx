@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { useBackendQuery } from '../../backend/use-backend-query';
 import { Banner } from '../../ui/banner';
+import { useCachedClubAthletes } from './club-athletes';
 import { useOutbox, useOutboxItems } from './outbox-provider';
 import { type ChangeName, getChangedAthleteId } from './roster-change';
 
@@ -18,7 +18,7 @@ const CHANGE_LABELS: Record<ChangeName, string> = {
 export function RefusedChanges(): ReactNode {
   const outbox = useOutbox();
   const refusedItems = useOutboxItems().filter((item) => item.refusalMessage);
-  const athletes = useBackendQuery('listClubAthletes', {}, { enabled: false }).data?.athletes;
+  const athletes = useCachedClubAthletes();
 
   return refusedItems.map(({ key, change, refusalMessage }) => {
     const athlete = athletes?.find(({ athleteId }) => athleteId === getChangedAthleteId(change));

@@ -5,11 +5,9 @@ import { useEffect } from 'react';
 import { getQueryOptions } from '../../backend/query-options';
 import { useApi } from '../../backend/session';
 import { useToday } from '../../backend/use-club-clock';
+import { getClubAthletesOptions } from './club-athletes';
 
 const PREFETCH_INTERVAL_MS = 5 * millisecondsInMinute;
-
-/** The club's athletes are a large download, so they are not fetched again after every mutation. */
-const CLUB_ATHLETES_MIN_AGE_MS = 2 * millisecondsInMinute;
 
 /** Whenever the schedule is fetched, stores what today's and tomorrow's practices need offline. */
 export function RosterPrefetcher(): null {
@@ -27,13 +25,7 @@ export function RosterPrefetcher(): null {
     for (const practice of practices) {
       queryClient.query(getQueryOptions(api, 'roster', { practiceId: practice.id })).catch(noop);
     }
-
-    const athletesOptions = getQueryOptions(api, 'listClubAthletes', {});
-    const athletesUpdatedAt =
-      queryClient.getQueryState(athletesOptions.queryKey)?.dataUpdatedAt ?? 0;
-    if (practices.length > 0 && Date.now() - athletesUpdatedAt > CLUB_ATHLETES_MIN_AGE_MS) {
-      queryClient.query(athletesOptions).catch(noop);
-    }
+    if (practices.length > 0) queryClient.query(getClubAthletesOptions(api)).catch(noop);
   }, [api, dataUpdatedAt, queryClient, schedule, today]);
 
   return null;

@@ -1,12 +1,11 @@
 import type { ClubAthlete } from '@runclub/contract/features/attendance';
 import { matchesSearch } from '@runclub/domain/text';
 import { useQuery } from '@tanstack/react-query';
-import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
-import { getQueryOptions } from '../../backend/query-options';
 import { useApi } from '../../backend/session';
 import { useIsSubscribed } from '../../backend/use-is-subscribed';
 import type { QueryState } from '../../ui/query-status';
+import { getClubAthletesOptions } from './club-athletes';
 
 interface AthleteSearch {
   query: QueryState;
@@ -17,11 +16,9 @@ interface AthleteSearch {
 /** Searches the whole club by name. It runs on the device, so it works offline. For coaches only. */
 export function useAthleteSearch(searchText: string, { enabled = true } = {}): AthleteSearch {
   const query = useQuery({
-    ...getQueryOptions(useApi(), 'listClubAthletes', {}),
+    ...getClubAthletesOptions(useApi()),
     enabled,
     subscribed: useIsSubscribed(),
-    // A coach searches many times a minute, and a large club is a large download.
-    staleTime: millisecondsInMinute,
   });
   const clubAthletes = enabled ? query.data?.athletes : undefined;
   const athletes = useMemo(

@@ -7,6 +7,7 @@ import { getQueryKey } from '../../backend/query-options';
 import { useBackendQuery } from '../../backend/use-backend-query';
 import { useClubClock } from '../../backend/use-club-clock';
 import type { QueryState } from '../../ui/query-status';
+import { useCachedClubAthletes } from './club-athletes';
 import { useOutbox, useOutboxItems } from './outbox-provider';
 import {
   applyChange,
@@ -29,7 +30,7 @@ export interface LiveRoster {
 
 export function useRoster(practiceId: string): LiveRoster {
   const query = useBackendQuery('roster', { practiceId }, { pollIntervalMs: POLL_INTERVAL_MS });
-  const clubAthletes = useBackendQuery('listClubAthletes', {}, { enabled: false }).data?.athletes;
+  const clubAthletes = useCachedClubAthletes();
   const outboxItems = useOutboxItems();
   const serverRoster = query.data;
 

@@ -1,6 +1,7 @@
 import type { attendanceContract } from '@runclub/contract/features/attendance';
 import type { Handlers } from '../../http/handler';
 import type { Job } from '../../jobs/job';
+import { purgeAthleteChangesJob } from './athlete-changes';
 import { checkIn } from './check-in';
 import { checkOut } from './check-out';
 import { getRoster } from './get-roster';
@@ -16,4 +17,4 @@ export const attendanceHandlers: Handlers<typeof attendanceContract> = {
   checkOut,
 };
 
-export const attendanceJobs: Job<unknown>[] = [markNoShowsJob];
+export const attendanceJobs: Job<unknown>[] = [markNoShowsJob, purgeAthleteChangesJob];

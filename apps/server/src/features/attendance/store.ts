@@ -36,7 +36,7 @@ export function selectHasOwner(): RawBuilder<boolean> {
 /** `isFirstTime` considers the practices that started before `firstTimeCutoff`. */
 export function selectClubAthletes(
   db: Database,
-  firstTimeCutoff: Date | Expression<unknown>,
+  firstTimeCutoff: Expression<unknown>,
 ): SelectQueryBuilder<Tables, 'athletes', ClubAthleteRow> {
   return db.selectFrom('athletes').select([
     'athletes.id as athleteId',
