@@ -1,7 +1,7 @@
 /** What posts, comments and chat messages have in common. */
 import type { CalendarDate, Instant, WallTime } from '@runclub/domain/calendar';
 import { MAX_CONTENT_LENGTH, type Visibility } from '@runclub/domain/content';
-import { text } from './fields';
+import { requestId, text } from './fields';
 
 export interface Author {
   id: string;
@@ -23,6 +23,5 @@ const REQUIRED_MESSAGE = 'Write something first';
 
 export const contentFields = {
   text: text(MAX_CONTENT_LENGTH).defined(REQUIRED_MESSAGE).min(1, REQUIRED_MESSAGE),
-  /** An idempotency key: an author's calls with the same `requestId` create one record. */
-  requestId: text(64).min(1).optional(),
+  requestId: requestId(),
 };

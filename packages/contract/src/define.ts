@@ -24,6 +24,8 @@ export interface FunctionDefinition {
   refusals?: readonly string[];
   /** How long the app keeps this function's output on the device. By default it is not stored. */
   offlineDays?: number;
+  /** Calls with the same `requestId` input take effect once. The app sets it for each retry. */
+  isDeduplicated?: boolean;
   /** Raises the request size limit, for a function that takes a file. */
   maxBodyBytes?: number;
 }

@@ -6,7 +6,7 @@ import { connectClient, createPool } from './connect';
 /** The build copies this directory next to the server bundle. */
 const MIGRATIONS_DIRECTORY = new URL('./migrations/', import.meta.url);
 
-async function readMigrations(): Promise<Record<string, Migration>> {
+export async function readMigrations(): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};
   for (const fileName of await readdir(MIGRATIONS_DIRECTORY)) {
     if (!fileName.endsWith('.sql')) continue;

@@ -1,4 +1,4 @@
-import { contract, FUNCTION_NAMES } from '@runclub/contract';
+import { contract, FUNCTION_NAMES, type FunctionName } from '@runclub/contract';
 import type { FunctionDefinition } from '@runclub/contract/define';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import {
@@ -7,6 +7,7 @@ import {
   type Dependencies,
   type PublicContext,
 } from '../context';
+import { handleOnce } from '../features/accounts/completed-requests';
 import { handlers } from '../features/handlers';
 import { authorizeRequest } from './authorize';
 import { SerializedOutput } from './handler';
@@ -31,13 +32,25 @@ async function createRequestContext(
     : { ...context, caller: await authorizeRequest(context, request, access) };
 }
 
+function callHandler(
+  functionName: FunctionName,
+  context: RequestContext,
+  input: unknown,
+): Promise<object | undefined> {
+  const { isDeduplicated }: FunctionDefinition = contract[functionName];
+  const { requestId } = input as { requestId?: string };
+  const handle = handlers[functionName] as AnyHandler;
+  return isDeduplicated && requestId && 'caller' in context
+    ? handleOnce(context, { functionName, requestId }, (transaction) => handle(transaction, input))
+    : handle(context, input);
+}
+
 /** Serves each contract function at `POST /api/<name>`: authorize, validate, then handle. */
 export function registerDispatcher(app: FastifyInstance, dependencies: Dependencies): void {
   app.decorateRequest('requestContext', null);
 
   for (const name of FUNCTION_NAMES) {
     const definition: FunctionDefinition = contract[name];
-    const handle = handlers[name] as AnyHandler;
 
     app.post(`/api/${name}`, {
       bodyLimit: definition.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES,
@@ -48,7 +61,8 @@ export function registerDispatcher(app: FastifyInstance, dependencies: Dependenc
       },
       async handler(request, reply) {
         const context = request.getDecorator<RequestContext>('requestContext');
-        const output = await handle(context, await parseInput(definition.input, request.body));
+        const input = await parseInput(definition.input, request.body);
+        const output = await callHandler(name, context, input);
         reply.type('application/json; charset=utf-8').header('cache-control', 'no-store');
         return output instanceof SerializedOutput ? output.json : JSON.stringify(output ?? {});
       },

@@ -207,8 +207,8 @@ describe('an announcement', () => {
 
   test('that is retried goes out once', async ({ club }) => {
     const { coach, user } = await addBookedPractice(club);
-    await coach.call('createAnnouncement', { text });
-    await coach.call('createAnnouncement', { text });
+    await coach.call('createAnnouncement', { text, requestId: 'first' });
+    await coach.call('createAnnouncement', { text, requestId: 'first' });
     expect(await listNotices(user)).toHaveLength(1);
   });
 

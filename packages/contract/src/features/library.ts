@@ -17,13 +17,23 @@ import {
 } from '@runclub/domain/training-plan';
 import { array, boolean, object } from 'yup';
 import { declareOutput, type FeatureContract, NO_OUTPUT } from '../define';
-import { checkedString, choice, id, integer, singleLine, text } from '../fields';
+import {
+  checkedString,
+  choice,
+  id,
+  integer,
+  requestId,
+  revision,
+  singleLine,
+  text,
+} from '../fields';
 
 export interface LibraryItem {
   id: string;
   title: string;
   body: string;
   isArchived: boolean;
+  revision: number;
 }
 
 export interface Routine extends LibraryItem {
@@ -89,6 +99,8 @@ export const planSessionSchema = object({
 /** Without `itemId`, saving creates an item. */
 const itemFields = {
   itemId: id().optional(),
+  revision: revision(),
+  requestId: requestId(),
   title: singleLine(80, 'Enter a title'),
   body: text(2000),
 };
@@ -135,6 +147,8 @@ export const libraryContract = {
         .max(MAX_EXERCISE_COUNT),
     }),
     output: declareOutput<{ id: string }>(),
+    refusals: ['editConflict'],
+    isDeduplicated: true,
   },
   saveTrainingPlan: {
     access: 'coach',
@@ -149,6 +163,8 @@ export const libraryContract = {
     output: declareOutput<{ id: string }>(),
     // The largest plan, written in four-byte characters.
     maxBodyBytes: 512 * 1024,
+    refusals: ['editConflict'],
+    isDeduplicated: true,
   },
   archiveLibraryItem: {
     access: 'coach',

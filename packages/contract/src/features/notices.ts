@@ -2,7 +2,7 @@ import type { CalendarDate, Instant } from '@runclub/domain/calendar';
 import { NOTICE_KINDS, type NoticeKind } from '@runclub/domain/notice';
 import { array, boolean, object } from 'yup';
 import { declareOutput, type FeatureContract, NO_OUTPUT } from '../define';
-import { checkedString, choice, id, text } from '../fields';
+import { checkedString, choice, id, requestId, text } from '../fields';
 
 export const MAX_LISTED_NOTICES = 100;
 
@@ -96,8 +96,10 @@ export const noticesContract = {
     input: object({
       text: text(1000).min(1, 'Write your announcement'),
       practiceId: id().optional(),
+      requestId: requestId(),
     }),
     output: declareOutput<{ id: string }>(),
+    isDeduplicated: true,
   },
   deleteAnnouncement: {
     access: 'coach',

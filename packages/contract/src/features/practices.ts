@@ -4,7 +4,17 @@ import { MAX_SERIES_WEEKS, type Program, PROGRAMS } from '@runclub/domain/practi
 import type { RefusalReason } from '@runclub/domain/refusal-reason';
 import { object } from 'yup';
 import { declareOutput, type FeatureContract, NO_OUTPUT } from '../define';
-import { calendarDate, choice, id, integer, singleLine, text, wallTime } from '../fields';
+import {
+  calendarDate,
+  choice,
+  id,
+  integer,
+  requestId,
+  revision,
+  singleLine,
+  text,
+  wallTime,
+} from '../fields';
 import type { Workout } from './workouts';
 
 export interface PracticeSummary {
@@ -46,6 +56,7 @@ export interface BookingOption {
 
 export interface PracticeDetail extends PracticeSummary {
   description: string;
+  revision: number;
   /** Whether later practices of the same weekly series exist. */
   hasFollowing: boolean;
   waitlistCount: number;
@@ -90,14 +101,25 @@ export const practicesContract = {
   },
   createPractice: {
     access: 'coach',
-    input: object({ ...practiceFields, weeks: integer(1, MAX_SERIES_WEEKS).optional() }),
+    input: object({
+      ...practiceFields,
+      weeks: integer(1, MAX_SERIES_WEEKS).optional(),
+      requestId: requestId(),
+    }),
     output: declareOutput<{ practices: { id: string; startsAt: Instant }[] }>(),
+    isDeduplicated: true,
   },
   updatePractice: {
     access: 'coach',
-    input: object({ ...practiceTarget, ...practiceFields }),
+    input: object({
+      ...practiceTarget,
+      ...practiceFields,
+      revision: revision(),
+      requestId: requestId(),
+    }),
     output: NO_OUTPUT,
-    refusals: ['practiceCancelled'],
+    refusals: ['practiceCancelled', 'editConflict'],
+    isDeduplicated: true,
   },
   cancelPractice: {
     access: 'coach',

@@ -3,7 +3,7 @@ import { MAX_POST_PHOTOS } from '@runclub/domain/wall';
 import { array, object } from 'yup';
 import { type Content, contentFields } from '../content';
 import { declareOutput, type FeatureContract } from '../define';
-import { id, pageCursor, text } from '../fields';
+import { id, pageCursor, requestId, text } from '../fields';
 
 /** Takes a multipart `file` and answers with a Photo. Photos are served beneath the same path. */
 export const PHOTOS_PATH = '/media/photos';
@@ -45,7 +45,8 @@ export const wallContract = {
     input: object({
       text: text(MAX_CONTENT_LENGTH),
       photoIds: array(id()).max(MAX_POST_PHOTOS, `Add at most ${MAX_POST_PHOTOS} photos`),
-      requestId: contentFields.requestId,
+      /** A repeat replaces the earlier call's post, since the draft may have been edited. */
+      requestId: requestId(),
     }),
     output: declareOutput<{ id: string }>(),
     refusals: ['photoUnavailable', 'alreadyPosted'],
@@ -54,5 +55,6 @@ export const wallContract = {
     access: 'writeWall',
     input: object({ postId: id(), ...contentFields }),
     output: declareOutput<{ id: string }>(),
+    isDeduplicated: true,
   },
 } as const satisfies FeatureContract;

@@ -12,7 +12,7 @@ import {
 import { array, object } from 'yup';
 import { declareOutput, type FeatureContract, NO_OUTPUT } from '../define';
 import type { ExportedFile } from '../exported-file';
-import { calendarDate, choice, id, integer, singleLine } from '../fields';
+import { calendarDate, choice, id, integer, requestId, revision, singleLine } from '../fields';
 
 export interface Workout {
   id: string;
@@ -79,13 +79,15 @@ export const workoutsContract = {
   getWorkout: {
     access: 'coach',
     input: object({ workoutId: id() }),
-    output: declareOutput<Workout & { practiceIds: string[] }>(),
+    output: declareOutput<Workout & { practiceIds: string[]; revision: number }>(),
   },
   /** Creates a workout, or replaces `workoutId`. A `date` overrides `weekStart`. */
   saveWorkout: {
     access: 'coach',
     input: object({
       workoutId: id().optional(),
+      revision: revision(),
+      requestId: requestId(),
       title: singleLine(80, 'Enter a title'),
       weekStart: calendarDate(),
       date: calendarDate().nullable(),
@@ -98,6 +100,8 @@ export const workoutsContract = {
       program: choice(PROGRAMS).nullable().optional(),
     }),
     output: declareOutput<{ id: string }>(),
+    refusals: ['editConflict'],
+    isDeduplicated: true,
   },
   deleteWorkout: {
     access: 'coach',

@@ -28,10 +28,7 @@ export interface RowChange {
 }
 
 /** A row without a date keeps the stored one. A trial never renews. */
-function getTerms(
-  { plan, renewsOn }: RosterRow,
-  current?: ImportedTerms | null,
-): ImportedTerms {
+function getTerms({ plan, renewsOn }: RosterRow, current?: ImportedTerms | null): ImportedTerms {
   return { plan, renewsOn: plan === 'trial' ? null : (renewsOn ?? current?.renewsOn ?? null) };
 }
 

@@ -1,6 +1,7 @@
 import type { accountsContract } from '@runclub/contract/features/accounts';
 import type { Handlers } from '../../http/handler';
 import type { Job } from '../../jobs/job';
+import { purgeCompletedRequestsJob } from './completed-requests';
 import { getAccount } from './get-account';
 import { purgeSignInsJob } from './purge-sign-ins-job';
 import { requestCode } from './request-code';
@@ -16,4 +17,4 @@ export const accountHandlers: Handlers<typeof accountsContract> = {
   signOut,
 };
 
-export const accountJobs: Job<unknown>[] = [purgeSignInsJob];
+export const accountJobs: Job<unknown>[] = [purgeSignInsJob, purgeCompletedRequestsJob];

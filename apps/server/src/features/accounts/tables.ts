@@ -2,7 +2,7 @@ import type { CalendarDate } from '@runclub/domain/calendar';
 import type { MembershipStatus, Plan } from '@runclub/domain/membership';
 import type { PaceUnit } from '@runclub/domain/paces';
 import type { Role } from '@runclub/domain/permissions';
-import type { Generated } from 'kysely';
+import type { Generated, JSONColumnType } from 'kysely';
 
 export interface AccountTables {
   members: {
@@ -33,6 +33,13 @@ export interface AccountTables {
     id: Generated<string>;
     user_id: string;
     last_used_at: Date;
+  };
+  completed_requests: {
+    session_id: string;
+    function_name: string;
+    request_id: string;
+    output: JSONColumnType<object>;
+    created_at: Date;
   };
   sign_in_codes: {
     id: Generated<string>;

@@ -6,7 +6,6 @@ import { type RawBuilder, sql } from 'kysely';
 import { type CallerContext, runInTransaction } from '../../context';
 import { NotFound, Refusal } from '../../http/refusal';
 import { getContentPath } from '../moderation/content';
-import { insertReply } from '../moderation/insert-reply';
 import { listRecipientIds } from '../moderation/recipients';
 import { queueNotice } from '../notices/queue-notice';
 import { findThread, IS_THREAD_BOOKING } from './store';
@@ -38,7 +37,7 @@ async function notifyParticipants(transaction: CallerContext, thread: Thread): P
 
 export async function sendMessage(
   context: CallerContext,
-  { practiceId, ...reply }: Input<'sendMessage'>,
+  { practiceId, text }: Input<'sendMessage'>,
 ): Promise<Output<'sendMessage'>> {
   const thread = await findThread(context, practiceId);
   if (!thread) throw new NotFound('chat');
@@ -46,8 +45,13 @@ export async function sendMessage(
   if (refusal) throw new Refusal(refusal);
 
   return runInTransaction(context, async (transaction) => {
-    const { id, isNew } = await insertReply(transaction, { practice_id: practiceId }, reply);
-    if (isNew) await notifyParticipants(transaction, thread);
-    return { id };
+    const { db, caller, now } = transaction;
+    const message = await db
+      .insertInto('messages')
+      .values({ practice_id: practiceId, author_id: caller.id, text, created_at: now })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await notifyParticipants(transaction, thread);
+    return message;
   });
 }

@@ -17,7 +17,7 @@ export function listLibrary({ db, caller }: CallerContext): Promise<Output<'list
 
   const items = db
     .selectFrom('library_items')
-    .select(['id', 'title', 'body', 'is_archived as isArchived'])
+    .select(['id', 'title', 'body', 'is_archived as isArchived', 'revision'])
     .orderBy('ordinal');
   const routines = items
     .select(['category', 'exercises'])

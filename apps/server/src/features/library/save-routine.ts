@@ -24,11 +24,11 @@ async function retainUploads({ db, now }: Context, exercises: Exercise[]): Promi
 
 export function saveRoutine(
   context: AuthorContext,
-  { itemId, category, title, body, exercises }: Input<'saveRoutine'>,
+  { category, title, body, exercises, ...target }: Input<'saveRoutine'>,
 ): Promise<Output<'saveRoutine'>> {
   return runInTransaction(context, async (transaction) => {
     await retainUploads(transaction, exercises);
-    return saveItem(transaction, itemId, {
+    return saveItem(transaction, target, {
       category,
       title,
       body,

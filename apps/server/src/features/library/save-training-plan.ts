@@ -70,13 +70,13 @@ async function replaceSessions(db: Database, itemId: string, weeks: Weeks): Prom
 
 export async function saveTrainingPlan(
   context: AuthorContext,
-  { itemId, title, body, weeks }: Input<'saveTrainingPlan'>,
+  { title, body, weeks, ...target }: Input<'saveTrainingPlan'>,
 ): Promise<Output<'saveTrainingPlan'>> {
   if (countSessions(weeks) === 0) throw new InvalidInput({ weeks: 'Add at least one session' });
   await assertRoutinesExist(context.db, weeks);
 
   return runInTransaction(context, async (transaction) => {
-    const plan = await saveItem(transaction, itemId, {
+    const plan = await saveItem(transaction, target, {
       category: 'plan',
       title,
       body,

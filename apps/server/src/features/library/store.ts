@@ -5,6 +5,7 @@ import type { AuthorContext } from '../../context';
 import type { Tables } from '../../db/database';
 import { matchAny } from '../../db/expressions';
 import { NotFound } from '../../http/refusal';
+import { assertRevision } from '../../http/revision';
 
 /** The weeks of the `library_items` row in scope. */
 export function selectPlanWeeks(): RawBuilder<PlanWeek[]> {
@@ -23,22 +24,30 @@ export function selectPlanWeeks(): RawBuilder<PlanWeek[]> {
 /** Inserts an item, or updates `itemId`. A routine never becomes a plan, nor a plan a routine. */
 export async function saveItem(
   { db, caller }: AuthorContext,
-  itemId: string | undefined,
+  { itemId, revision }: { itemId?: string; revision?: number },
   columns: Insertable<Tables['library_items']>,
 ): Promise<{ id: string }> {
+  if (!itemId) {
+    return db
+      .insertInto('library_items')
+      .values({ ...columns, author_id: caller.id })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+  }
+
   const categories = columns.category === 'plan' ? (['plan'] as const) : ROUTINE_CATEGORIES;
-  const statement = itemId
-    ? db
-        .updateTable('library_items')
-        .set(columns)
-        .where('id', '=', itemId)
-        .where('category', '=', matchAny(categories))
-        .returning('id')
-    : db
-        .insertInto('library_items')
-        .values({ ...columns, author_id: caller.id })
-        .returning('id');
-  const item = await statement.executeTakeFirst();
-  if (!item) throw new NotFound('library item');
-  return item;
+  const stored = await db
+    .selectFrom('library_items')
+    .select('revision')
+    .where('id', '=', itemId)
+    .where('category', '=', matchAny(categories))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new NotFound('library item'));
+  assertRevision(stored.revision, revision);
+  await db
+    .updateTable('library_items')
+    .set({ ...columns, revision: stored.revision + 1 })
+    .where('id', '=', itemId)
+    .execute();
+  return { id: itemId };
 }

@@ -14,6 +14,7 @@ export interface LibraryTables {
     week_count: Generated<number>;
     is_archived: Generated<boolean>;
     is_starter: Generated<boolean>;
+    revision: Generated<number>;
     author_id: string | null;
   };
   plan_sessions: {

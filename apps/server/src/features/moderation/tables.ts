@@ -6,7 +6,6 @@ export interface ContentColumns {
   id: Generated<string>;
   sequence: GeneratedAlways<number>;
   author_id: string;
-  request_id: string | null;
   text: string;
   visibility: Generated<Visibility>;
   created_at: Date;
@@ -29,7 +28,7 @@ export interface ModerationTables {
     created_at: Date;
   };
   /** A read-only view of all three content tables. */
-  contents: Omit<ContentColumns, 'sequence' | 'request_id'> & {
+  contents: Omit<ContentColumns, 'sequence'> & {
     type: ContentType;
     parent_id: string;
   };

@@ -1,6 +1,5 @@
 import type { Input, Output } from '@runclub/contract';
 import { formatPracticeLabel } from '@runclub/domain/practice-notices';
-import { subMinutes } from 'date-fns/subMinutes';
 import { sql } from 'kysely';
 import { type AuthorContext, type Context, runInTransaction } from '../../context';
 import { IS_PARTICIPANT } from '../bookings/store';
@@ -8,9 +7,6 @@ import { NOTICE_PRACTICE_COLUMNS } from '../practices/store';
 import { isInClubAudience } from './announcement-audience';
 import { queuePracticeNotice } from './practice-notices';
 import { type NewNotice, queueNotice } from './queue-notice';
-
-/** The same text within this time is a retry after a lost reply. */
-const RETRY_WINDOW_MIN = 10;
 
 type AnnouncementNotice = Pick<NewNotice, 'kind' | 'body' | 'actorId' | 'announcementId'>;
 
@@ -52,16 +48,6 @@ export function createAnnouncement(
 ): Promise<Output<'createAnnouncement'>> {
   return runInTransaction(context, async (transaction) => {
     const { db, caller, now } = transaction;
-    const duplicate = await db
-      .selectFrom('announcements')
-      .select('id')
-      .where('author_id', '=', caller.id)
-      .where('created_at', '>', subMinutes(now, RETRY_WINDOW_MIN))
-      .where('practice_id', 'is not distinct from', practiceId ?? null)
-      .where('text', '=', text)
-      .executeTakeFirst();
-    if (duplicate) return duplicate;
-
     const { id } = await db
       .insertInto('announcements')
       .values({ author_id: caller.id, practice_id: practiceId ?? null, text, created_at: now })

@@ -16,6 +16,7 @@ export async function getPractice(
   const practice = await selectPracticeSummaries(db)
     .select((eb) => [
       'description',
+      'revision',
       selectWaitlistCount(practiceId).as('waitlistCount'),
       jsonObjectFrom(
         selectWorkouts(db).where('workouts.id', '=', sql.ref<string>('practices.workout_id')),

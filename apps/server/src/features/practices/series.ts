@@ -10,6 +10,7 @@ import { NOTICE_PRACTICE_COLUMNS } from './store';
 
 interface LockedPractice extends NoticePractice {
   program: Program;
+  revision: number;
   cancelledAt: Date | null;
 }
 
@@ -34,7 +35,7 @@ export async function lockSeries(
           .where('series_id', '=', target.select('series_id'))
           .where('date', '>=', target.select('date'));
   const rows = await inScope
-    .select([...NOTICE_PRACTICE_COLUMNS, 'program', 'cancelled_at as cancelledAt'])
+    .select([...NOTICE_PRACTICE_COLUMNS, 'program', 'revision', 'cancelled_at as cancelledAt'])
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();

@@ -11,6 +11,7 @@ import { type Context, runInTransaction } from '../../context';
 import type { Database } from '../../db/database';
 import { matchAny } from '../../db/expressions';
 import { InvalidInput, Refusal } from '../../http/refusal';
+import { assertRevision } from '../../http/revision';
 import type { BookingKey } from '../bookings/store';
 import { queueSeriesNotice } from '../notices/practice-notices';
 import { fillOpenSpots } from '../waitlist/fill-open-spots';
@@ -72,7 +73,7 @@ async function notifyOfChanges(transaction: Context, updated: UpdatedPractice[])
 
 export async function updatePractice(
   context: Context,
-  { practiceId, scope, ...fields }: Input<'updatePractice'>,
+  { practiceId, scope, revision, ...fields }: Input<'updatePractice'>,
 ): Promise<void> {
   await runInTransaction(context, async (transaction) => {
     const { db, settings } = transaction;
@@ -83,6 +84,7 @@ export async function updatePractice(
         message: 'A cancelled practice can’t be edited',
       });
     }
+    assertRevision(selected.revision, revision);
     await prepareProgramChange(
       db,
       practices.filter(({ program }) => program !== fields.program),

@@ -2,7 +2,6 @@ import type { Input, Output } from '@runclub/contract';
 import { type CallerContext, runInTransaction } from '../../context';
 import { NotFound } from '../../http/refusal';
 import { getContentPath } from '../moderation/content';
-import { insertReply } from '../moderation/insert-reply';
 import { listRecipientIds } from '../moderation/recipients';
 import { isVisibleTo } from '../moderation/visibility';
 import { queueNotice } from '../notices/queue-notice';
@@ -10,10 +9,10 @@ import { getCommentNoticeKey } from './store';
 
 export function addComment(
   context: CallerContext,
-  { postId, ...reply }: Input<'addComment'>,
+  { postId, text }: Input<'addComment'>,
 ): Promise<Output<'addComment'>> {
   return runInTransaction(context, async (transaction) => {
-    const { db, caller } = transaction;
+    const { db, caller, now } = transaction;
     const post = await db
       .selectFrom('posts')
       .select('author_id')
@@ -22,8 +21,11 @@ export function addComment(
       .executeTakeFirst();
     if (!post) throw new NotFound('post');
 
-    const { id, isNew } = await insertReply(transaction, { post_id: postId }, reply);
-    if (!isNew) return { id };
+    const comment = await db
+      .insertInto('comments')
+      .values({ post_id: postId, author_id: caller.id, text, created_at: now })
+      .returning('id')
+      .executeTakeFirstOrThrow();
 
     // The notice has no name or text, because a later block or deletion could not recall a push.
     await queueNotice(transaction, {
@@ -34,6 +36,6 @@ export function addComment(
       path: getContentPath('comment', postId),
       gatherKey: getCommentNoticeKey(postId),
     });
-    return { id };
+    return comment;
   });
 }

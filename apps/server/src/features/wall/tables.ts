@@ -2,7 +2,7 @@ import type { Generated } from 'kysely';
 import type { ContentColumns } from '../moderation/tables';
 
 export interface WallTables {
-  posts: ContentColumns;
+  posts: ContentColumns & { request_id: string | null };
   comments: ContentColumns & { post_id: string };
   photos: {
     id: Generated<string>;

@@ -10,7 +10,7 @@ export async function getWorkout(
 ): Promise<Output<'getWorkout'>> {
   const practiceIds = db.selectFrom('practices').select('id').where('workout_id', '=', workoutId);
   const workout = await selectWorkouts(db)
-    .select(collectStrings(practiceIds).as('practiceIds'))
+    .select(['revision', collectStrings(practiceIds).as('practiceIds')])
     .where('id', '=', workoutId)
     .executeTakeFirst();
   if (!workout) throw new NotFound('workout');

@@ -2,13 +2,15 @@ import type { Input, Output } from '@runclub/contract';
 import { getWeekStart } from '@runclub/domain/calendar';
 import { type CallerContext, runInTransaction } from '../../context';
 import { NotFound } from '../../http/refusal';
+import { assertRevision } from '../../http/revision';
 import { replaceAssignments } from './replace-assignments';
-import { WORKOUT_PROGRAM } from './store';
+import { lockWorkout, WORKOUT_PROGRAM } from './store';
 
-export function saveWorkout(
-  context: CallerContext,
-  { workoutId, title, weekStart, date, steps, practiceIds, program = null }: Input<'saveWorkout'>,
-): Promise<Output<'saveWorkout'>> {
+/** Returns the workout's id. */
+async function writeWorkout(
+  { db, caller }: CallerContext,
+  { workoutId, revision, title, weekStart, date, steps, program = null }: Input<'saveWorkout'>,
+): Promise<string> {
   const columns = {
     title,
     week_start: getWeekStart(date ?? weekStart),
@@ -16,23 +18,40 @@ export function saveWorkout(
     steps: JSON.stringify(steps),
     default_program: program,
   };
-  return runInTransaction(context, async ({ db, caller }) => {
-    const statement = workoutId
-      ? db.updateTable('workouts').set(columns).where('id', '=', workoutId).returning('id')
-      : db
-          .insertInto('workouts')
-          .values({ ...columns, author_id: caller.id })
-          .returning('id');
-    const workout = await statement.executeTakeFirst();
-    if (!workout) throw new NotFound('workout');
+  if (!workoutId) {
+    const { id } = await db
+      .insertInto('workouts')
+      .values({ ...columns, author_id: caller.id })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return id;
+  }
 
-    await replaceAssignments(db, workout.id, practiceIds);
+  const stored = await lockWorkout(db, workoutId);
+  if (!stored) throw new NotFound('workout');
+  assertRevision(stored.revision, revision);
+  await db
+    .updateTable('workouts')
+    .set({ ...columns, revision: stored.revision + 1 })
+    .where('id', '=', workoutId)
+    .execute();
+  return workoutId;
+}
+
+export function saveWorkout(
+  context: CallerContext,
+  input: Input<'saveWorkout'>,
+): Promise<Output<'saveWorkout'>> {
+  return runInTransaction(context, async (transaction) => {
+    const { db } = transaction;
+    const id = await writeWorkout(transaction, input);
+    await replaceAssignments(db, id, input.practiceIds);
     // Keeps the workout within its program if its practices are later given another one.
     await db
       .updateTable('workouts')
       .set({ default_program: WORKOUT_PROGRAM })
-      .where('id', '=', workout.id)
+      .where('id', '=', id)
       .execute();
-    return workout;
+    return { id };
   });
 }

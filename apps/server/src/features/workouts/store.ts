@@ -31,6 +31,19 @@ export function selectWorkouts(db: Database): WorkoutQuery {
     ]);
 }
 
+/** Take this lock before those of the workout's practices. Undefined if it does not exist. */
+export function lockWorkout(
+  db: Database,
+  workoutId: string,
+): Promise<{ revision: number } | undefined> {
+  return db
+    .selectFrom('workouts')
+    .select('revision')
+    .where('id', '=', workoutId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
 /** The workouts of the week that contains `date`, with the undated ones last. */
 export function selectWeekWorkouts(db: Database, date: CalendarDate): WorkoutQuery {
   return selectWorkouts(db)

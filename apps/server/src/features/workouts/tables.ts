@@ -11,6 +11,7 @@ export interface WorkoutTables {
     date: CalendarDate | null;
     steps: JSONColumnType<WorkoutStep[]>;
     default_program: Program | null;
+    revision: Generated<number>;
     author_id: string | null;
   };
 }

@@ -1,0 +1,53 @@
+import { describe, expect } from 'vitest';
+import { test } from '../support/fixtures';
+import { addPlan, createRoutineInput, PLAN_INPUT } from '../support/library';
+import { PRACTICE_FIELDS } from '../support/test-club';
+
+/** Each adds a record, and returns the input that edits it and a function that loads it. */
+const RECORDS = {
+  async updatePractice(club, coach) {
+    const practiceId = await club.addPractice();
+    const load = () => coach.call('getPractice', { practiceId });
+    return { load, input: { ...PRACTICE_FIELDS, practiceId } };
+  },
+  async saveWorkout(club, coach) {
+    const workoutId = await club.addWorkout();
+    const load = () => coach.call('getWorkout', { workoutId });
+    const { weekStart, date, steps } = await load();
+    return { load, input: { workoutId, weekStart, date, steps, practiceIds: [] } };
+  },
+  async saveRoutine(_club, coach) {
+    const { id } = await coach.call('saveRoutine', createRoutineInput());
+    const load = async () => (await coach.call('listLibrary')).routines[0];
+    return { load, input: { ...createRoutineInput(), itemId: id } };
+  },
+  async saveTrainingPlan(_club, coach) {
+    const { id } = await addPlan(coach);
+    const load = async () => (await coach.call('listLibrary')).plans[0];
+    return { load, input: { ...PLAN_INPUT, itemId: id } };
+  },
+};
+
+describe.each(Object.entries(RECORDS))('%s', (name, addRecord) => {
+  /** Someone else saves the title `Theirs` after `revision` was loaded. */
+  async function arrangeOtherEdit(club) {
+    const coach = await club.addUser({ role: 'coach' });
+    const { load, input } = await addRecord(club, coach);
+    const { revision } = await load();
+    const save = (fields) => coach.call(name, { ...input, ...fields });
+    await save({ title: 'Theirs', revision });
+    return { load, save, revision };
+  }
+
+  test('refuses an edit of an older revision', async ({ club }) => {
+    const { load, save, revision } = await arrangeOtherEdit(club);
+    await expect(save({ title: 'Mine', revision })).rejects.toMatchObject({ code: 'editConflict' });
+    expect((await load()).title).toBe('Theirs');
+  });
+
+  test('accepts an edit without a revision', async ({ club }) => {
+    const { load, save } = await arrangeOtherEdit(club);
+    await save({ title: 'Mine' });
+    expect((await load()).title).toBe('Mine');
+  });
+});
