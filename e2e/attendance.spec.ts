@@ -7,7 +7,7 @@ import {
 import type { TestClub } from '@runclub/server/test/support/test-club';
 import { clickButton, expectAccessible, getVisibleText, openAs, openTab } from './support/actions';
 import { test } from './support/fixtures';
-import { waitForOfflineSession } from './support/offline';
+import { loseReplies, waitForOfflineSession } from './support/offline';
 
 const NAMES = ['Ana Ruiz', 'Ben Okafor', 'Cleo Marsh'];
 
@@ -73,10 +73,7 @@ test('three offline check-ins sync on reconnecting', async ({ page, context, clu
 
 test('check-ins sync after a reply is lost', async ({ page, club }) => {
   const session = await openSession(page, club);
-  await page.route('**/api/checkIn', async (route) => {
-    await route.fetch();
-    await route.abort('connectionreset');
-  });
+  await loseReplies(page, 'checkIn');
   await checkEveryoneInWithoutSync(page);
   await expect.poll(session.listStatuses).toEqual(['attended', 'booked', 'booked']);
 
@@ -85,7 +82,7 @@ test('check-ins sync after a reply is lost', async ({ page, club }) => {
   await expectEveryoneSynced(page, session);
 });
 
-test('check-ins sync by themselves when the server comes back', async ({ page, club }) => {
+test('check-ins sync by themselves after a proxy’s error pages', async ({ page, club }) => {
   const session = await openSession(page, club);
   await page.route('**/api/*', (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }));
   await checkEveryoneInWithoutSync(page);

@@ -11,6 +11,7 @@ import {
 } from '@runclub/server/test/support/community';
 import { clickButton, expectAccessible, getVisibleText, openAs, openTab } from './support/actions';
 import { test } from './support/fixtures';
+import { loseReplies } from './support/offline';
 
 const OFFLINE_MESSAGE = "You're offline — try again when connected.";
 
@@ -22,13 +23,6 @@ async function attachPhotos(page: Page, files: Buffer[]) {
   ).setFiles(
     files.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
   );
-}
-
-/** Lets the next call of the function `name` reach the server, and drops its reply. */
-function dropNextReply(page: Page, name: string) {
-  return page.route(`**/api/${name}`, (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
 }
 
 async function sendMessage(page: Page, text: string) {
@@ -113,7 +107,7 @@ test('a message whose reply was lost stays in the box, and is stored once', asyn
   const user = await club.addUser();
   const practiceId = await addOpenThread(club, [user]);
   await openAs(page, user, `/practices/${practiceId}/chat`);
-  await dropNextReply(page, 'sendMessage');
+  await loseReplies(page, 'sendMessage', { times: 1 });
 
   await sendMessage(page, 'On my way');
   await expect(getVisibleText(page, OFFLINE_MESSAGE)).toBeVisible();
@@ -159,7 +153,7 @@ test('Retry after a failed upload and a lost reply posts once', async ({ page, c
   await page.getByRole('textbox').fill('Race day');
   await attachPhotos(page, [await createImage().jpeg().toBuffer()]);
   await page.route('**/media/photos', (route) => route.abort(), { times: 1 });
-  await dropNextReply(page, 'createPost');
+  await loseReplies(page, 'createPost', { times: 1 });
 
   await clickButton(page, 'Post');
   await expect(getVisibleText(page, OFFLINE_MESSAGE)).toBeVisible();

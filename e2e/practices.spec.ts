@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
+import { PRACTICE_FIELDS } from '@runclub/server/test/support/test-club';
 import { clickButton, getVisibleText, openAs, openTab } from './support/actions';
 import { test } from './support/fixtures';
+import { loseReplies, readStoredCache } from './support/offline';
 
 test('a member in Tokyo sees the club’s day, time and zone', async ({ page, club }) => {
   await club.addPractice({ date: '2027-03-09', time: '18:00' });
@@ -19,7 +21,7 @@ test('the schedule and workouts stay readable after a restart without the server
   await club.addWorkout({ title: 'Long tempo' });
   await openAs(page, await club.addUser());
   await expect
-    .poll(() => page.evaluate(() => localStorage.getItem('query-cache')))
+    .poll(() => readStoredCache(page))
     .toMatch(/^(?=.*Hill clinic)(?=.*listWeekWorkouts)/);
 
   await page.route('**/api/*', (route) => route.abort());
@@ -63,6 +65,37 @@ test('a coach edits a practice and the following ones', async ({ page, club }) =
   await page.getByRole('link', { name: /back/ }).click();
 
   await expect(page.getByRole('button', { name: /Indoor arena/ })).toHaveCount(2);
+});
+
+test('a coach is asked before replacing another coach’s edit', async ({ page, club }) => {
+  const practiceId = await club.addPractice();
+  const otherCoach = await club.addUser({ role: 'coach' });
+  await openAs(page, await club.addUser({ role: 'coach' }), `/practices/${practiceId}/edit`);
+  await page.getByLabel('Place').fill('Indoor arena');
+  await otherCoach.call('updatePractice', { ...PRACTICE_FIELDS, practiceId, locationText: 'Park' });
+
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Save my version');
+
+  await expect
+    .poll(() => otherCoach.call('getPractice', { practiceId }))
+    .toMatchObject({ locationText: 'Indoor arena' });
+  await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+});
+
+test('saving again after a lost reply creates one practice', async ({ page, club }) => {
+  const coach = await club.addUser({ role: 'coach' });
+  await openAs(page, coach, '/practices/new');
+  await page.getByLabel('Title').fill('Hill clinic');
+  await page.getByLabel('Place').fill('Park');
+  await loseReplies(page, 'createPractice', { times: 1 });
+
+  await clickButton(page, 'Create practice');
+  await expect(getVisibleText(page, "You're offline")).toBeVisible();
+  await clickButton(page, 'Create practice');
+
+  await expect(getVisibleText(page, 'Practice created')).toBeVisible();
+  expect((await coach.call('schedule')).practices).toHaveLength(1);
 });
 
 test('a coach cancels one practice of a series', async ({ page, club }) => {

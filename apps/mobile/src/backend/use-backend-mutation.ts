@@ -1,8 +1,8 @@
 import type { FunctionName, Input, Output } from '@runclub/contract';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { useDevice } from '../device/device';
-import { getErrorMessage } from './error-message';
-import { useApi } from './session';
+import { useErrorToast } from './use-error-toast';
+import { useRetrySafeCall } from './use-retry-safe-call';
 
 interface BackendMutationOptions {
   successMessage?: string;
@@ -19,18 +19,19 @@ export function useBackendMutation<Name extends FunctionName>(
   name: Name,
   { successMessage, hasInlineError }: BackendMutationOptions = {},
 ): UseMutationResult<Output<Name>, Error, Input<Name>> {
-  const api = useApi();
+  const callFunction = useRetrySafeCall(name);
   const queryClient = useQueryClient();
   const { showToast } = useDevice();
+  const showError = useErrorToast();
 
   return useMutation({
-    mutationFn: (input: Input<Name>) => api.call(name, input),
+    mutationFn: callFunction,
     async onSuccess() {
       if (successMessage) showToast({ kind: 'success', message: successMessage });
       await queryClient.invalidateQueries();
     },
     onError(error) {
-      if (!hasInlineError) showToast({ kind: 'error', message: getErrorMessage(error) });
+      if (!hasInlineError) showError(error);
       // A refusal suggests stale data, and a lost reply may hide a change that succeeded.
       void queryClient.invalidateQueries();
     },

@@ -10,6 +10,7 @@ import {
 } from 'react-hook-form';
 import type { AnyObjectSchema } from 'yup';
 import { useBackendMutation } from '../backend/use-backend-mutation';
+import { useDialog } from '../ui/dialog';
 import { useDiscardGuard } from './use-discard-guard';
 
 interface BackendFormOptions<Name extends FunctionName> {
@@ -33,6 +34,7 @@ export function useBackendForm<Name extends FunctionName>(
   name: Name,
   { defaultValues, successMessage, confirm, onSuccess }: BackendFormOptions<Name>,
 ): BackendForm<Name> {
+  const dialog = useDialog();
   const schema: AnyObjectSchema = contract[name].input;
   const form = useForm<Input<Name>>({
     defaultValues,
@@ -43,6 +45,17 @@ export function useBackendForm<Name extends FunctionName>(
 
   const mutation = useBackendMutation(name, { successMessage });
 
+  /** Without its `revision`, an edit replaces the other person's. */
+  async function offerOverwrite(input: Input<Name>): Promise<void> {
+    const isConfirmed = await dialog.confirm({
+      title: 'Replace the other changes?',
+      message: 'Your version would replace them. To see them, go back and open this again.',
+      confirmLabel: 'Save my version',
+      dismissLabel: 'Keep editing',
+    });
+    if (isConfirmed) await send({ ...input, revision: undefined });
+  }
+
   async function send(input: Input<Name>): Promise<void> {
     try {
       if (confirm && !(await confirm(input))) return;
@@ -51,6 +64,7 @@ export function useBackendForm<Name extends FunctionName>(
       onSuccess?.(output, input);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
+      if (error.code === 'editConflict') await offerOverwrite(input);
       for (const [path, message] of Object.entries(error.fields)) {
         form.setError(path as FieldPath<Input<Name>>, { message }, { shouldFocus: true });
       }

@@ -11,6 +11,15 @@ interface ViewSwitcherProps<Name extends string> {
   view: Name;
 }
 
+/** A param comes from the address, so it can hold anything. The default is the first view. */
+export function parseView<Name extends string>(
+  labels: Record<Name, string>,
+  param: string | undefined,
+): Name {
+  const names = Object.keys(labels) as [Name, ...Name[]];
+  return names.find((name) => name === param) ?? names[0];
+}
+
 /** Sits above a screen's views and sets its `view` param, so that each view has an address. */
 export function ViewSwitcher<Name extends string>({
   labels,

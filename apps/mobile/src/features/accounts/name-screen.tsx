@@ -3,10 +3,10 @@ import { UNKNOWN_NAME } from '@runclub/contract/features/accounts';
 import type { ReactNode } from 'react';
 import { useAccount, useSession } from '../../backend/session';
 import { TextField } from '../../forms/fields';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 
 /** The last step of the claim, and later the editor of the display name. */
@@ -14,23 +14,15 @@ export function NameScreen(): ReactNode {
   const navigation = useNavigation();
   const { signOut } = useSession();
   const { displayName, hasChosenName } = useAccount();
-  const { control, submit, isSubmitting } = useBackendForm('updateProfile', {
+  const form = useBackendForm('updateProfile', {
     defaultValues: { displayName: displayName === UNKNOWN_NAME ? '' : displayName },
     // After the claim, the navigator replaces this screen by itself.
     onSuccess: hasChosenName ? () => navigation.goBack() : undefined,
   });
+  const { control } = form;
 
   return (
-    <Screen
-      footer={
-        <Button
-          label={hasChosenName ? 'Save' : 'Finish'}
-          variant="primary"
-          onPress={submit}
-          isBusy={isSubmitting}
-        />
-      }
-    >
+    <FormScreen form={form} submitLabel={hasChosenName ? 'Save' : 'Finish'}>
       <Text variant="title" role="heading">
         What should we call you?
       </Text>
@@ -39,7 +31,7 @@ export function NameScreen(): ReactNode {
         name="displayName"
         label="Display name"
         hint="Other members see this name."
-        onSubmitEditing={submit}
+        onSubmitEditing={form.submit}
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="done"
@@ -51,6 +43,6 @@ export function NameScreen(): ReactNode {
           <Button label="Sign out" variant="plain" onPress={signOut} />
         </>
       )}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -12,13 +12,13 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useToday } from '../../backend/use-club-clock';
 import { ChoiceField, DateTimeField } from '../../forms/fields';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Chips } from '../../ui/chips';
 import { Field } from '../../ui/field';
 import { listOptions } from '../../ui/option';
-import { Screen } from '../../ui/screen';
 import { MemberBillingHeader, STALE_FORM_MESSAGE } from './member-billing-header';
 import { MemberBillingLoader, type MemberBillingProps } from './member-billing-loader';
 import { PLAN_COVERAGE } from './membership-card';
@@ -30,7 +30,7 @@ function EditMembershipForm({ memberId, billing }: MemberBillingProps): ReactNod
   const today = useToday();
   const { membership, prices } = billing;
   const currentRevision = membership?.revision ?? 0;
-  const { control, setValue, submit, isSubmitting } = useBackendForm('editMembership', {
+  const form = useBackendForm('editMembership', {
     defaultValues: {
       memberId,
       revision: currentRevision,
@@ -41,11 +41,12 @@ function EditMembershipForm({ memberId, billing }: MemberBillingProps): ReactNod
     successMessage: 'Membership saved',
     onSuccess: () => navigation.goBack(),
   });
+  const { control, setValue } = form;
   const [revision, plan, status, renewsOn] = useWatch({
     control,
     name: ['revision', 'plan', 'status', 'renewsOn'],
   });
-  const isStale = revision !== currentRevision && !isSubmitting;
+  const isStale = revision !== currentRevision && !form.isSubmitting;
   const duePrice =
     hasReachedRenewal({ plan, status, renewsOn }, today) &&
     prices.find((price) => price.plan === plan);
@@ -60,17 +61,7 @@ function EditMembershipForm({ memberId, billing }: MemberBillingProps): ReactNod
   }
 
   return (
-    <Screen
-      footer={
-        <Button
-          label="Save"
-          variant="primary"
-          onPress={submit}
-          isBusy={isSubmitting}
-          disabledReason={isStale ? STALE_FORM_MESSAGE : undefined}
-        />
-      }
-    >
+    <FormScreen form={form} disabledReason={isStale ? STALE_FORM_MESSAGE : undefined}>
       <MemberBillingHeader billing={billing} />
       <Field label="Plan" hint={PLAN_COVERAGE[plan]}>
         <Chips label="Plan" options={PLAN_OPTIONS} value={plan} onChange={selectPlan} />
@@ -113,7 +104,7 @@ function EditMembershipForm({ memberId, billing }: MemberBillingProps): ReactNod
           message={`This date makes ${formatMoney(duePrice)} due at once: ${dueOutcome}.`}
         />
       ) : null}
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -1,14 +1,12 @@
 import type { Offer } from '@runclub/contract/features/billing';
 import { type PaidPlan, PLAN_LABELS } from '@runclub/domain/membership';
 import { formatPrice } from '@runclub/domain/payment';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { ListCard } from '../../ui/card';
-import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
+import { SelectionMark } from '../../ui/selection-mark';
 import { PLAN_COVERAGE } from './membership-card';
 
 interface PlanPickerProps {
@@ -30,13 +28,7 @@ export function PlanPicker({ offers, value, onChange }: PlanPickerProps): ReactN
               title={PLAN_LABELS[offer.plan]}
               subtitle={`${formatPrice(offer)}\n${PLAN_COVERAGE[offer.plan]}`}
               onPress={() => onChange(offer.plan)}
-              trailing={
-                offer.plan === value ? (
-                  <Icon source={CircleCheck} color="accent" size={24} />
-                ) : (
-                  <Icon source={Circle} color="outline" size={24} />
-                )
-              }
+              trailing={<SelectionMark isSelected={offer.plan === value} />}
             />
           ))}
         </ListCard>

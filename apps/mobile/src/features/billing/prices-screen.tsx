@@ -10,9 +10,9 @@ import { useBackendMutation } from '../../backend/use-backend-mutation';
 import { useBackendQuery } from '../../backend/use-backend-query';
 import { useQuerySnapshot } from '../../backend/use-query-snapshot';
 import { ChoiceField, TextField } from '../../forms/fields';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useDialog } from '../../ui/dialog';
 import { Column } from '../../ui/layout';
@@ -49,7 +49,7 @@ function PricesForm({ priceList }: { priceList: PriceList }): ReactNode {
     });
   }
 
-  const { control, submit, isSubmitting } = useBackendForm('setPrices', {
+  const form = useBackendForm('setPrices', {
     defaultValues: {
       currency: priceList.currency,
       full: getPriceValues(priceList.prices, 'full'),
@@ -59,12 +59,11 @@ function PricesForm({ priceList }: { priceList: PriceList }): ReactNode {
     successMessage: 'Prices saved',
     onSuccess: () => navigation.goBack(),
   });
+  const { control } = form;
   const { value: currency, onChange } = useController({ control, name: 'currency' }).field;
 
   return (
-    <Screen
-      footer={<Button label="Save" variant="primary" onPress={submit} isBusy={isSubmitting} />}
-    >
+    <FormScreen form={form}>
       {!priceList.acceptsPayments && (
         <Banner
           tone="warning"
@@ -101,7 +100,7 @@ function PricesForm({ priceList }: { priceList: PriceList }): ReactNode {
         A new price applies from each member’s next renewal. Members are reminded {REMINDER_DAYS}{' '}
         days before it. Removing a price makes the plan’s past-due members active again.
       </Text>
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -4,11 +4,10 @@ import { MANUAL_PAYMENT_KINDS } from '@runclub/domain/payment';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField, TextField } from '../../forms/fields';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
-import { Button } from '../../ui/button';
 import { Chips } from '../../ui/chips';
 import { Field } from '../../ui/field';
-import { Screen } from '../../ui/screen';
 import { MemberBillingHeader, STALE_FORM_MESSAGE } from './member-billing-header';
 import { MemberBillingLoader, type MemberBillingProps } from './member-billing-loader';
 import { getPriceValues, PERIOD_OPTIONS } from './price-fields';
@@ -25,7 +24,7 @@ function RecordPaymentForm({ memberId, billing }: MemberBillingProps): ReactNode
   const { membership, prices, currency } = billing;
   const currentRevision = membership?.revision ?? 0;
   const initialPlan = membership?.plan === 'youth' ? 'youth' : 'full';
-  const { control, setValue, submit, isSubmitting } = useBackendForm('recordPayment', {
+  const form = useBackendForm('recordPayment', {
     defaultValues: {
       memberId,
       revision: currentRevision,
@@ -37,8 +36,9 @@ function RecordPaymentForm({ memberId, billing }: MemberBillingProps): ReactNode
     successMessage: 'Payment recorded',
     onSuccess: () => navigation.goBack(),
   });
+  const { control, setValue } = form;
   const [revision, plan] = useWatch({ control, name: ['revision', 'plan'] });
-  const isStale = revision !== currentRevision && !isSubmitting;
+  const isStale = revision !== currentRevision && !form.isSubmitting;
 
   function selectPlan(newPlan: PaidPlan): void {
     setValue('plan', newPlan, { shouldDirty: true });
@@ -49,16 +49,10 @@ function RecordPaymentForm({ memberId, billing }: MemberBillingProps): ReactNode
   }
 
   return (
-    <Screen
-      footer={
-        <Button
-          label="Record payment"
-          variant="primary"
-          onPress={submit}
-          isBusy={isSubmitting}
-          disabledReason={isStale ? STALE_FORM_MESSAGE : undefined}
-        />
-      }
+    <FormScreen
+      form={form}
+      submitLabel="Record payment"
+      disabledReason={isStale ? STALE_FORM_MESSAGE : undefined}
     >
       <MemberBillingHeader billing={billing} />
       <ChoiceField control={control} name="kind" label="Paid by" options={KIND_OPTIONS} />
@@ -78,7 +72,7 @@ function RecordPaymentForm({ memberId, billing }: MemberBillingProps): ReactNode
         hint="Counted from the renewal date of an active or past-due membership, otherwise from today."
         options={PERIOD_OPTIONS}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

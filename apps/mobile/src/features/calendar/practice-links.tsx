@@ -4,8 +4,8 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { getErrorMessage } from '../../backend/error-message';
 import { useApi } from '../../backend/session';
+import { useErrorToast } from '../../backend/use-error-toast';
 import { useDevice } from '../../device/device';
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
@@ -20,7 +20,8 @@ const MAP_SEARCH_URL = Platform.select({
 /** Hands a practice to the device's maps and calendar apps. */
 export function PracticeLinks({ practice }: { practice: PracticeSummary }): ReactNode {
   const api = useApi();
-  const { openWebPage, showToast } = useDevice();
+  const { openWebPage } = useDevice();
+  const showError = useErrorToast();
   const openMaps = useOpenExternalApp('No maps app could be opened');
   const eventImport = useMutation({
     // Opened as a web address, because the iOS share sheet does not offer Calendar for a file.
@@ -28,7 +29,7 @@ export function PracticeLinks({ practice }: { practice: PracticeSummary }): Reac
       const { url } = await api.call('getCalendarEvent', { practiceId: practice.id });
       await openWebPage(url);
     },
-    onError: (error) => showToast({ kind: 'error', message: getErrorMessage(error) }),
+    onError: showError,
   });
 
   return (

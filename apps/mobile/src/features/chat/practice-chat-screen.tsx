@@ -44,7 +44,7 @@ function ThreadFooter({ thread, onSent }: { thread: Thread; onSent: () => void }
   return (
     <ReplyBox
       label="Message"
-      onSend={(reply) => send.mutateAsync({ practiceId, ...reply }).then(onSent)}
+      onSend={(text) => send.mutateAsync({ practiceId, text }).then(onSent)}
     />
   );
 }

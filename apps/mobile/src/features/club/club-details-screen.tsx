@@ -3,23 +3,21 @@ import type { ReactNode } from 'react';
 import { useAccount } from '../../backend/session';
 import { EmailField } from '../../forms/email-field';
 import { TextField } from '../../forms/fields';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
-import { Button } from '../../ui/button';
-import { Screen } from '../../ui/screen';
 
 export function ClubDetailsScreen(): ReactNode {
   const navigation = useNavigation();
   const { club } = useAccount();
-  const { control, submit, isSubmitting } = useBackendForm('updateClub', {
+  const form = useBackendForm('updateClub', {
     defaultValues: { name: club.name, contactEmail: club.contactEmail ?? '' },
     successMessage: 'Club details saved',
     onSuccess: () => navigation.goBack(),
   });
+  const { control } = form;
 
   return (
-    <Screen
-      footer={<Button label="Save" variant="primary" onPress={submit} isBusy={isSubmitting} />}
-    >
+    <FormScreen form={form}>
       <TextField
         control={control}
         name="name"
@@ -32,9 +30,8 @@ export function ClubDetailsScreen(): ReactNode {
         name="contactEmail"
         label="Contact email"
         hint="Shown to anyone who needs help, also before they sign in."
-
-        onSubmitEditing={submit}
+        onSubmitEditing={form.submit}
       />
-    </Screen>
+    </FormScreen>
   );
 }

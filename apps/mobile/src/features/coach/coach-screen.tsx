@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../backend/session';
-import { ViewSwitcher } from '../../ui/view-switcher';
+import { parseView, ViewSwitcher } from '../../ui/view-switcher';
 import { TodaysSession } from '../attendance/todays-session';
 import { AdminTools } from './admin-tools';
 import { CoachTools } from './coach-tools';
@@ -15,9 +15,7 @@ export function CoachScreen({
   const labels: Record<string, string> = useAccount().permissions.admin
     ? ADMIN_LABELS
     : COACH_LABELS;
-  const requestedView = route.params?.view;
-  const view =
-    requestedView && Object.keys(labels).includes(requestedView) ? requestedView : 'session';
+  const view = parseView(labels, route.params?.view);
   return (
     <>
       <ViewSwitcher labels={labels} view={view} />

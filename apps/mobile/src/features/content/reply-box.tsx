@@ -1,7 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { contentFields } from '@runclub/contract/content';
+import { noop } from '@tanstack/react-query';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { ActivityIndicator, Platform, type TextInputKeyPressEvent } from 'react-native';
 import { object } from 'yup';
@@ -18,17 +19,11 @@ import {
   useColors,
 } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { createRequestId } from './request-id';
-
-interface Reply {
-  text: string;
-  requestId: string;
-}
 
 interface ReplyBoxProps {
   label: string;
   /** Shows its own error, and then rejects. */
-  onSend: (reply: Reply) => Promise<unknown>;
+  onSend: (text: string) => Promise<unknown>;
 }
 
 const REPLY_SCHEMA = object({ text: contentFields.text });
@@ -44,7 +39,6 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
 export function ReplyBox({ label, onSend }: ReplyBoxProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const failedReply = useRef<Reply>(null);
   const form = useForm({
     defaultValues: { text: '' },
     resolver: yupResolver(REPLY_SCHEMA, undefined, { raw: true }),
@@ -55,20 +49,13 @@ export function ReplyBox({ label, onSend }: ReplyBoxProps): ReactNode {
   useDiscardGuard(canSend);
 
   async function sendText({ text }: { text: string }): Promise<void> {
-    const retry = failedReply.current?.text === text ? failedReply.current : null;
-    const reply = retry ?? { text, requestId: createRequestId() };
-    try {
-      await onSend(reply);
-      failedReply.current = null;
-      // Keeps whatever was typed while the request was in flight.
-      form.reset({ text: form.getValues('text').replace(text, '') });
-    } catch {
-      failedReply.current = reply;
-    }
+    await onSend(text);
+    // Keeps whatever was typed while the request was in flight.
+    form.reset({ text: form.getValues('text').replace(text, '') });
   }
 
   function submitForm(): void {
-    if (canSend) void form.handleSubmit(sendText)();
+    if (canSend) form.handleSubmit(sendText)().catch(noop);
   }
 
   function handleKeyPress(event: TextInputKeyPressEvent): void {

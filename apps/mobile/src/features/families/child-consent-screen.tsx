@@ -1,5 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useBackendQuery } from '../../backend/use-backend-query';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { AthleteHeading } from '../athletes/athlete-heading';
 import { ChildLoader, type ChildProps } from './child-loader';
@@ -20,5 +21,8 @@ function ChildConsentForm({ child, consentText }: ChildProps): ReactNode {
 }
 
 export function ChildConsentScreen({ route }: StaticScreenProps<{ athleteId: string }>): ReactNode {
-  return <ChildLoader athleteId={route.params.athleteId} content={ChildConsentForm} />;
+  const query = useBackendQuery('getFamily', {});
+  return (
+    <ChildLoader query={query} athleteId={route.params.athleteId} content={ChildConsentForm} />
+  );
 }

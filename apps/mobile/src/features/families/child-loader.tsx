@@ -1,6 +1,5 @@
-import type { Child, ConsentText } from '@runclub/contract/features/families';
+import type { Child, ConsentText, Family } from '@runclub/contract/features/families';
 import type { ComponentType, ReactNode } from 'react';
-import { useBackendQuery } from '../../backend/use-backend-query';
 import type { QueryState } from '../../ui/query-status';
 import { FamilyFallback } from './family-fallback';
 
@@ -11,13 +10,13 @@ export interface ChildProps {
 }
 
 interface ChildLoaderProps {
+  query: QueryState<Family>;
   athleteId: string;
   content: ComponentType<ChildProps>;
 }
 
 /** Shows `content` for one of the user's children, or else the loading, error or missing state. */
-export function ChildLoader({ athleteId, content: Content }: ChildLoaderProps): ReactNode {
-  const query = useBackendQuery('getFamily', {});
+export function ChildLoader({ query, athleteId, content: Content }: ChildLoaderProps): ReactNode {
   const family = query.data;
   const child = family?.children.find(({ id }) => id === athleteId);
   return family && child ? (

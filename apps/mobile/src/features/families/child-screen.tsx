@@ -3,6 +3,7 @@ import { formatShortDate } from '@runclub/domain/date-format';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
+import { useBackendQuery } from '../../backend/use-backend-query';
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
@@ -31,5 +32,6 @@ function ChildDetails({ child, consentText, query }: ChildProps): ReactNode {
 }
 
 export function ChildScreen({ route }: StaticScreenProps<{ athleteId: string }>): ReactNode {
-  return <ChildLoader athleteId={route.params.athleteId} content={ChildDetails} />;
+  const query = useBackendQuery('getFamily', {});
+  return <ChildLoader query={query} athleteId={route.params.athleteId} content={ChildDetails} />;
 }

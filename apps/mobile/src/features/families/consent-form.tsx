@@ -1,6 +1,7 @@
 import type { ConsentText } from '@runclub/contract/features/families';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
+import { SubmitButton } from '../../forms/form-screen';
 import type { BackendForm } from '../../forms/use-backend-form';
 import { Button, type ButtonProps } from '../../ui/button';
 import { CheckboxRow } from '../../ui/checkbox';
@@ -48,12 +49,7 @@ export function ConsentForm<Name extends ConsentFunction>({
   const footer = (
     <>
       <ConsentCheckbox version={consentText.version} />
-      <Button
-        label={submitLabel}
-        variant="primary"
-        onPress={form.submit}
-        isBusy={form.isSubmitting}
-      />
+      <SubmitButton form={form} label={submitLabel} />
     </>
   );
   return (

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useBackendQuery } from '../../backend/use-backend-query';
 import { useFileExport } from '../../backend/use-file-export';
 import { TextField } from '../../forms/fields';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -31,7 +32,7 @@ interface ConsentEditorProps {
 function ConsentEditor({ current, earlier, query }: ConsentEditorProps): ReactNode {
   const dialog = useDialog();
   const recordsExport = useFileExport('exportConsents');
-  const { control, submit, isSubmitting, formState } = useBackendForm('publishConsentText', {
+  const form = useBackendForm('publishConsentText', {
     defaultValues: { body: current.body },
     successMessage: 'Consent text published',
     confirm: () =>
@@ -42,19 +43,14 @@ function ConsentEditor({ current, earlier, query }: ConsentEditorProps): ReactNo
         variant: 'primary',
       }),
   });
+  const { control, formState } = form;
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       query={query}
-      footer={
-        <Button
-          label="Publish new version"
-          variant="primary"
-          onPress={submit}
-          isBusy={isSubmitting}
-          disabledReason={formState.isDirty ? undefined : 'Edit the text to make a new version'}
-        />
-      }
+      submitLabel="Publish new version"
+      disabledReason={formState.isDirty ? undefined : 'Edit the text to make a new version'}
     >
       <TextField
         control={control}
@@ -82,7 +78,7 @@ function ConsentEditor({ current, earlier, query }: ConsentEditorProps): ReactNo
           ))}
         </Section>
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -1,9 +1,9 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { useBackendQuery } from '../../backend/use-backend-query';
+import { useQuerySnapshot } from '../../backend/use-query-snapshot';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
-import { Button } from '../../ui/button';
-import { Screen } from '../../ui/screen';
 import { ChildFields } from './child-fields';
 import { ChildLoader, type ChildProps } from './child-loader';
 
@@ -16,18 +16,13 @@ function EditChildForm({ child }: ChildProps): ReactNode {
     onSuccess: () => navigation.goBack(),
   });
   return (
-    <Screen
-      footer={
-        <Button label="Save" variant="primary" onPress={form.submit} isBusy={form.isSubmitting} />
-      }
-    >
-      <FormProvider {...form}>
-        <ChildFields />
-      </FormProvider>
-    </Screen>
+    <FormScreen form={form}>
+      <ChildFields />
+    </FormScreen>
   );
 }
 
 export function EditChildScreen({ route }: StaticScreenProps<{ athleteId: string }>): ReactNode {
-  return <ChildLoader athleteId={route.params.athleteId} content={EditChildForm} />;
+  const query = useQuerySnapshot(useBackendQuery('getFamily', {}));
+  return <ChildLoader query={query} athleteId={route.params.athleteId} content={EditChildForm} />;
 }

@@ -1,27 +1,24 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useBackendQuery } from '../../backend/use-backend-query';
 import { EmailField } from '../../forms/email-field';
 import { TextField } from '../../forms/fields';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
-import { Button } from '../../ui/button';
-import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { ChildLoader, type ChildProps } from './child-loader';
 
 function ProposeGuardianForm({ child }: ChildProps): ReactNode {
   const navigation = useNavigation();
-  const { control, submit, isSubmitting } = useBackendForm('proposeGuardian', {
+  const form = useBackendForm('proposeGuardian', {
     defaultValues: { athleteId: child.id, name: '', email: '' },
     successMessage: 'Sent to the club’s admins',
     onSuccess: () => navigation.goBack(),
   });
+  const { control } = form;
 
   return (
-    <Screen
-      footer={
-        <Button label="Propose guardian" variant="primary" onPress={submit} isBusy={isSubmitting} />
-      }
-    >
+    <FormScreen form={form} submitLabel="Propose guardian">
       <Text>
         A second guardian can see and book for {child.name}. They never see your billing or your
         other children.
@@ -32,15 +29,17 @@ function ProposeGuardianForm({ child }: ChildProps): ReactNode {
         name="email"
         label="Their email"
         hint="Once an admin confirms, we email them an invitation to give their own consent."
-
-        onSubmitEditing={submit}
+        onSubmitEditing={form.submit}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 
 export function ProposeGuardianScreen({
   route,
 }: StaticScreenProps<{ athleteId: string }>): ReactNode {
-  return <ChildLoader athleteId={route.params.athleteId} content={ProposeGuardianForm} />;
+  const query = useBackendQuery('getFamily', {});
+  return (
+    <ChildLoader query={query} athleteId={route.params.athleteId} content={ProposeGuardianForm} />
+  );
 }

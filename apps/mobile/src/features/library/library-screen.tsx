@@ -30,7 +30,7 @@ function StarterSetOffer(): ReactNode {
       </Text>
       <Text color="muted">
         Four strength routines, three mobility sessions and plans for a first 5K, a 10K and a half
-        marathon. You can edit or archive each one.
+        marathon. An AI model wrote them, so check each one. You can edit or archive any.
       </Text>
       <Button
         label="Add starter set"

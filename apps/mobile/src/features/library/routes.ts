@@ -1,44 +1,41 @@
 import { requirePermission } from '../../navigation/conditions';
 import { deferScreen } from '../../navigation/defer-screen';
 
-const useCanTrain = requirePermission('train');
-const useIsCoach = requirePermission('coach');
-
 export const libraryRoutes = {
   Routine: {
     screen: deferScreen('RoutineScreen'),
     linking: 'library/routines/:itemId',
     options: { title: 'Routine' },
-    if: useCanTrain,
+    if: requirePermission('train'),
   },
   NewRoutine: {
     screen: deferScreen('NewRoutineScreen'),
     linking: 'library/routines/new',
     options: { title: 'New routine' },
-    if: useIsCoach,
+    if: requirePermission('coach'),
   },
   EditRoutine: {
     screen: deferScreen('EditRoutineScreen'),
     linking: 'library/routines/:itemId/edit',
     options: { title: 'Edit routine' },
-    if: useIsCoach,
+    if: requirePermission('coach'),
   },
   TrainingPlan: {
     screen: deferScreen('TrainingPlanScreen'),
     linking: 'library/plans/:itemId',
     options: { title: 'Training plan' },
-    if: useCanTrain,
+    if: requirePermission('train'),
   },
   NewTrainingPlan: {
     screen: deferScreen('NewTrainingPlanScreen'),
     linking: 'library/plans/new',
     options: { title: 'New plan' },
-    if: useIsCoach,
+    if: requirePermission('coach'),
   },
   EditTrainingPlan: {
     screen: deferScreen('EditTrainingPlanScreen'),
     linking: 'library/plans/:itemId/edit',
     options: { title: 'Edit plan' },
-    if: useIsCoach,
+    if: requirePermission('coach'),
   },
 };

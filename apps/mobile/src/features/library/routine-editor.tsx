@@ -11,9 +11,9 @@ import { useFieldArray } from 'react-hook-form';
 import { useBackendQuery } from '../../backend/use-backend-query';
 import { useQuerySnapshot } from '../../backend/use-query-snapshot';
 import { ChoiceField, TextField } from '../../forms/fields';
+import { SubmitButton } from '../../forms/form-screen';
 import { SortableList } from '../../forms/sortable-list';
 import { useBackendForm } from '../../forms/use-backend-form';
-import { Button } from '../../ui/button';
 import type { ListRowProps } from '../../ui/list-row';
 import { ScreenFrame } from '../../ui/screen';
 import { CATEGORY_OPTIONS } from './category-tabs';
@@ -41,19 +41,16 @@ function describeExercise(exercise: Exercise): ListRowProps {
 
 function RoutineForm({ defaultValues }: { defaultValues: Input<'saveRoutine'> }): ReactNode {
   const navigation = useNavigation();
-  const { control, formState, submit, isSubmitting } = useBackendForm('saveRoutine', {
+  const form = useBackendForm('saveRoutine', {
     defaultValues,
     successMessage: 'Routine saved',
     onSuccess: () => navigation.goBack(),
   });
+  const { control, formState } = form;
   const exerciseArray = useFieldArray({ control, name: 'exercises' });
 
   return (
-    <ScreenFrame
-      footer={
-        <Button label="Save routine" variant="primary" onPress={submit} isBusy={isSubmitting} />
-      }
-    >
+    <ScreenFrame footer={<SubmitButton form={form} label="Save routine" />}>
       <SortableList<Exercise>
         title="Exercises"
         noun="exercise"
@@ -99,6 +96,6 @@ export function EditRoutineScreen({ route }: StaticScreenProps<{ itemId: string 
   const routine = library.data?.routines.find(({ id }) => id === itemId);
   if (!routine) return <MissingItemScreen query={library} />;
 
-  const { category, title, body, exercises } = routine;
-  return <RoutineForm defaultValues={{ itemId, category, title, body, exercises }} />;
+  const { revision, category, title, body, exercises } = routine;
+  return <RoutineForm defaultValues={{ itemId, revision, category, title, body, exercises }} />;
 }

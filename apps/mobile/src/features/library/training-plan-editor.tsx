@@ -5,11 +5,10 @@ import { useController } from 'react-hook-form';
 import { useBackendQuery } from '../../backend/use-backend-query';
 import { useQuerySnapshot } from '../../backend/use-query-snapshot';
 import { TextField } from '../../forms/fields';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
-import { Screen } from '../../ui/screen';
 import { MissingItemScreen } from './item-screen';
 import { PlanWeeksEditor } from './plan-weeks-editor';
 
@@ -19,17 +18,16 @@ function TrainingPlanForm({
   defaultValues: Input<'saveTrainingPlan'>;
 }): ReactNode {
   const navigation = useNavigation();
-  const { control, submit, isSubmitting } = useBackendForm('saveTrainingPlan', {
+  const form = useBackendForm('saveTrainingPlan', {
     defaultValues,
     successMessage: 'Plan saved',
     onSuccess: () => navigation.goBack(),
   });
+  const { control } = form;
   const { field, fieldState } = useController({ control, name: 'weeks' });
 
   return (
-    <Screen
-      footer={<Button label="Save plan" variant="primary" onPress={submit} isBusy={isSubmitting} />}
-    >
+    <FormScreen form={form} submitLabel="Save plan">
       <TextField control={control} name="title" label="Title" />
       <TextField
         control={control}
@@ -44,7 +42,7 @@ function TrainingPlanForm({
       <Field error={fieldState.error?.message}>
         <PlanWeeksEditor weeks={field.value} onChange={field.onChange} />
       </Field>
-    </Screen>
+    </FormScreen>
   );
 }
 
@@ -59,6 +57,6 @@ export function EditTrainingPlanScreen({
   const plan = library.data?.plans.find(({ id }) => id === route.params.itemId);
   if (!plan) return <MissingItemScreen query={library} />;
 
-  const { id, title, body, weeks } = plan;
-  return <TrainingPlanForm defaultValues={{ itemId: id, title, body, weeks }} />;
+  const { id, revision, title, body, weeks } = plan;
+  return <TrainingPlanForm defaultValues={{ itemId: id, revision, title, body, weeks }} />;
 }

@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { EmailField } from '../../forms/email-field';
 import { CheckboxField, ChoiceField, TextField } from '../../forms/fields';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
-import { Button } from '../../ui/button';
 import { listOptions } from '../../ui/option';
-import { Screen } from '../../ui/screen';
 
 const PLAN_HINTS: Record<Plan, string> = {
   full: 'Covers the adult and their children. You can set a renewal date next.',
@@ -17,19 +16,16 @@ const PLAN_HINTS: Record<Plan, string> = {
 
 export function AddMemberScreen(): ReactNode {
   const navigation = useNavigation();
-  const { control, submit, isSubmitting } = useBackendForm('addMember', {
+  const form = useBackendForm('addMember', {
     defaultValues: { name: '', email: '', plan: 'trial', sendInvitation: true },
     successMessage: 'Added to the club list',
     onSuccess: ({ id }) => navigation.dispatch(StackActions.replace('Member', { memberId: id })),
   });
+  const { control } = form;
   const plan = useWatch({ control, name: 'plan' });
 
   return (
-    <Screen
-      footer={
-        <Button label="Add to the club" variant="primary" onPress={submit} isBusy={isSubmitting} />
-      }
-    >
+    <FormScreen form={form} submitLabel="Add to the club">
       <TextField
         control={control}
         name="name"
@@ -51,6 +47,6 @@ export function AddMemberScreen(): ReactNode {
         options={listOptions(PLAN_LABELS)}
       />
       <CheckboxField control={control} name="sendInvitation" label="Email them an invitation" />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -4,16 +4,16 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useBackendQuery } from '../../backend/use-backend-query';
 import { EmailField } from '../../forms/email-field';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 
 function ChangeMemberEmailForm({ member }: { member: MemberDetail }): ReactNode {
   const navigation = useNavigation();
-  const { control, submit, isSubmitting } = useBackendForm('changeMemberEmail', {
+  const form = useBackendForm('changeMemberEmail', {
     defaultValues: { memberId: member.id, email: '', repeatedEmail: '' },
     successMessage: 'Email changed',
     onSuccess() {
@@ -21,13 +21,10 @@ function ChangeMemberEmailForm({ member }: { member: MemberDetail }): ReactNode 
       if (navigation.isFocused()) navigation.goBack();
     },
   });
+  const { control } = form;
 
   return (
-    <Screen
-      footer={
-        <Button label="Change email" variant="primary" onPress={submit} isBusy={isSubmitting} />
-      }
-    >
+    <FormScreen form={form} submitLabel="Change email">
       <ListCard>
         <ListRow title={member.name} subtitle={member.email} />
       </ListCard>
@@ -36,7 +33,7 @@ function ChangeMemberEmailForm({ member }: { member: MemberDetail }): ReactNode 
         control={control}
         name="repeatedEmail"
         label="Type it again"
-        onSubmitEditing={submit}
+        onSubmitEditing={form.submit}
       />
       {member.isClaimed && (
         <Banner
@@ -45,7 +42,7 @@ function ChangeMemberEmailForm({ member }: { member: MemberDetail }): ReactNode 
           message={`Whoever reads the new address gets this account. ${member.name} is signed out everywhere, and we tell the old address.`}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -3,8 +3,8 @@ import type { MemberDetail } from '@runclub/contract/features/members';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
-import { getErrorMessage } from '../../backend/error-message';
 import { useApi } from '../../backend/session';
+import { useErrorToast } from '../../backend/use-error-toast';
 import { useDevice } from '../../device/device';
 import { Button } from '../../ui/button';
 import { useDialog } from '../../ui/dialog';
@@ -33,6 +33,7 @@ export function RemoveMemberButton({ member }: { member: MemberDetail }): ReactN
   const api = useApi();
   const queryClient = useQueryClient();
   const { showToast } = useDevice();
+  const showError = useErrorToast();
   // useBackendMutation would first refetch this screen, whose member no longer exists.
   const removal = useMutation({
     mutationFn: () => api.call('removeMember', { memberId: member.id }),
@@ -41,7 +42,7 @@ export function RemoveMemberButton({ member }: { member: MemberDetail }): ReactN
       await queryClient.invalidateQueries({ refetchType: 'none' });
       navigation.dispatch(StackActions.popTo('Members', {}, { merge: true }));
     },
-    onError: (error) => showToast({ kind: 'error', message: getErrorMessage(error) }),
+    onError: showError,
   });
 
   async function confirmRemoval(): Promise<void> {

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ViewSwitcher } from '../../ui/view-switcher';
+import { parseView, ViewSwitcher } from '../../ui/view-switcher';
 import { HiddenContentList } from './hidden-content-list';
 import { ModerationQueue } from './moderation-queue';
 import { SuspensionList } from './suspension-list';
@@ -10,9 +10,7 @@ const VIEW_LABELS = { queue: 'Queue', hidden: 'Hidden', suspended: 'Suspended' }
 export function ModerationScreen({
   route,
 }: StaticScreenProps<{ view?: keyof typeof VIEW_LABELS } | undefined>): ReactNode {
-  const requestedView = route.params?.view;
-  const view =
-    requestedView === 'hidden' || requestedView === 'suspended' ? requestedView : 'queue';
+  const view = parseView(VIEW_LABELS, route.params?.view);
   return (
     <>
       <ViewSwitcher labels={VIEW_LABELS} view={view} />

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useBackendMutation } from '../../backend/use-backend-mutation';
 import { TextField } from '../../forms/fields';
+import { SubmitButton } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { Button, type ButtonProps } from '../../ui/button';
 import { useDialog } from '../../ui/dialog';
@@ -13,11 +14,12 @@ interface UserProps {
 }
 
 function SuspendSheet({ userId, name, onClose }: UserProps & { onClose: () => void }): ReactNode {
-  const { control, submit, isSubmitting } = useBackendForm('suspendUser', {
+  const form = useBackendForm('suspendUser', {
     defaultValues: { userId, reason: '' },
     successMessage: `${name} is suspended`,
     onSuccess: onClose,
   });
+  const { control } = form;
   return (
     <Sheet title={`Suspend ${name}?`} onClose={onClose}>
       <Text color="muted">They can still read, but can’t post or book until it is lifted.</Text>
@@ -27,9 +29,9 @@ function SuspendSheet({ userId, name, onClose }: UserProps & { onClose: () => vo
         label="Reason"
         hint="They will see this."
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={form.submit}
       />
-      <Button variant="danger" label="Suspend" isBusy={isSubmitting} onPress={submit} />
+      <SubmitButton form={form} label="Suspend" variant="danger" />
     </Sheet>
   );
 }

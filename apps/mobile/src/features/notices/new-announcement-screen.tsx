@@ -5,8 +5,8 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
 import { useBackendQuery } from '../../backend/use-backend-query';
 import { TextField } from '../../forms/fields';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
-import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { ListRow, type ListRowProps } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
@@ -21,16 +21,15 @@ function describeAudience(practice: PracticeSummary | undefined): ListRowProps {
 
 function AnnouncementForm({ practice }: { practice?: PracticeSummary }): ReactNode {
   const navigation = useNavigation();
-  const { control, submit, isSubmitting } = useBackendForm('createAnnouncement', {
+  const form = useBackendForm('createAnnouncement', {
     defaultValues: { text: '', practiceId: practice?.id },
     successMessage: 'Announcement sent',
     onSuccess: () => navigation.goBack(),
   });
+  const { control } = form;
 
   return (
-    <Screen
-      footer={<Button label="Send" variant="primary" onPress={submit} isBusy={isSubmitting} />}
-    >
+    <FormScreen form={form} submitLabel="Send">
       <ListCard>
         <ListRow icon={Megaphone} {...describeAudience(practice)} />
       </ListCard>
@@ -42,7 +41,7 @@ function AnnouncementForm({ practice }: { practice?: PracticeSummary }): ReactNo
         multiline
         numberOfLines={6}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

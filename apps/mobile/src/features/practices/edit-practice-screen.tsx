@@ -1,12 +1,11 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { PracticeDetail, SeriesScope } from '@runclub/contract/features/practices';
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { useBackendQuery } from '../../backend/use-backend-query';
 import { useQuerySnapshot } from '../../backend/use-query-snapshot';
 import { ChoiceField } from '../../forms/fields';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
-import { Button } from '../../ui/button';
 import { listOptions } from '../../ui/option';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -24,6 +23,7 @@ function EditPracticeForm({ practice }: { practice: PracticeDetail }): ReactNode
   const form = useBackendForm('updatePractice', {
     defaultValues: {
       practiceId: id,
+      revision: practice.revision,
       scope: 'one',
       title,
       description,
@@ -39,21 +39,15 @@ function EditPracticeForm({ practice }: { practice: PracticeDetail }): ReactNode
   });
 
   return (
-    <Screen
-      footer={
-        <Button label="Save" variant="primary" onPress={form.submit} isBusy={form.isSubmitting} />
-      }
-    >
+    <FormScreen form={form}>
       {practice.hasFollowing && (
         <ChoiceField control={form.control} name="scope" label="Change" options={SCOPE_OPTIONS} />
       )}
-      <FormProvider {...form}>
-        <PracticeFields />
-      </FormProvider>
+      <PracticeFields />
       <Text variant="detail" color="muted">
         Those who booked are told about a new time or place. Fewer spots removes nobody.
       </Text>
-    </Screen>
+    </FormScreen>
   );
 }
 

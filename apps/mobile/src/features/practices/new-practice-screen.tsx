@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { useToday } from '../../backend/use-club-clock';
 import { TextField } from '../../forms/fields';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
-import { Button } from '../../ui/button';
-import { Screen } from '../../ui/screen';
 import { PracticeFields } from './practice-fields';
 
 export function NewPracticeScreen(): ReactNode {
@@ -27,19 +25,8 @@ export function NewPracticeScreen(): ReactNode {
   });
 
   return (
-    <Screen
-      footer={
-        <Button
-          label="Create practice"
-          variant="primary"
-          onPress={form.submit}
-          isBusy={form.isSubmitting}
-        />
-      }
-    >
-      <FormProvider {...form}>
-        <PracticeFields />
-      </FormProvider>
+    <FormScreen form={form} submitLabel="Create practice">
+      <PracticeFields />
       <TextField
         control={form.control}
         name="weeks"
@@ -47,6 +34,6 @@ export function NewPracticeScreen(): ReactNode {
         hint="More than 1 makes a weekly series, on the same day and at the same time."
         inputMode="numeric"
       />
-    </Screen>
+    </FormScreen>
   );
 }

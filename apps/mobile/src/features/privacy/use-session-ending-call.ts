@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { getErrorMessage } from '../../backend/error-message';
 import { useApi, useSession } from '../../backend/session';
+import { useErrorToast } from '../../backend/use-error-toast';
 import { useDevice } from '../../device/device';
 import { useUnsyncedChanges } from '../attendance/outbox-provider';
 
@@ -12,6 +12,7 @@ export function useSessionEndingCall(
   const api = useApi();
   const { signOut } = useSession();
   const { showToast } = useDevice();
+  const showError = useErrorToast();
   const unsynced = useUnsyncedChanges();
   return useMutation({
     async mutationFn() {
@@ -20,6 +21,6 @@ export function useSessionEndingCall(
       await signOut();
       showToast({ kind: 'success', message: successMessage });
     },
-    onError: (error) => showToast({ kind: 'error', message: getErrorMessage(error) }),
+    onError: showError,
   });
 }

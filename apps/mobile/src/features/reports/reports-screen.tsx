@@ -3,7 +3,7 @@ import { type CalendarDate, isCalendarDate } from '@runclub/domain/calendar';
 import { checkReportRange, type DateRange, getRecentWeeks } from '@runclub/domain/report-range';
 import type { ReactNode } from 'react';
 import { useToday } from '../../backend/use-club-clock';
-import { ViewSwitcher } from '../../ui/view-switcher';
+import { parseView, ViewSwitcher } from '../../ui/view-switcher';
 import { AttendanceReport } from './attendance-report';
 import { ProgressReport } from './progress-report';
 import { RangePicker } from './range-picker';
@@ -26,8 +26,7 @@ export function ReportsScreen({ route }: StaticScreenProps<ReportsParams | undef
   const navigation = useNavigation();
   const params = route.params ?? {};
   const range = parseRange(params, useToday());
-  const view =
-    params.view && Object.keys(REPORTS).includes(params.view) ? params.view : 'attendance';
+  const view = parseView(VIEW_LABELS, params.view);
   const Report = REPORTS[view];
 
   function setRange(newRange: DateRange): void {

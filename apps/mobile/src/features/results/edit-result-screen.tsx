@@ -4,9 +4,9 @@ import { formatRaceTime } from '@runclub/domain/paces';
 import { isSourceOfPaces } from '@runclub/domain/race-time';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { useBackendMutation } from '../../backend/use-backend-mutation';
 import { useBackendQuery } from '../../backend/use-backend-query';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { Button } from '../../ui/button';
 import { useDialog } from '../../ui/dialog';
@@ -44,21 +44,15 @@ function EditResultForm({ history, result, onDelete, isDeleting }: EditResultFor
   }
 
   return (
-    <Screen
-      footer={
-        <Button label="Save" variant="primary" onPress={form.submit} isBusy={form.isSubmitting} />
-      }
-    >
-      <FormProvider {...form}>
-        <ResultFields history={history} />
-      </FormProvider>
+    <FormScreen form={form}>
+      <ResultFields history={history} />
       <Button
         label="Delete result"
         variant="danger"
         onPress={confirmDeletion}
         isBusy={isDeleting}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

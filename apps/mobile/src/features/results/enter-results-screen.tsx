@@ -12,7 +12,7 @@ import { ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
 import { Text } from '../../ui/text';
 import { SearchInput } from '../../ui/text-input';
-import { ViewSwitcher } from '../../ui/view-switcher';
+import { parseView, ViewSwitcher } from '../../ui/view-switcher';
 import { useAthleteSearch } from '../attendance/use-athlete-search';
 
 const VIEW_LABELS = { athlete: 'One athlete', practice: 'Time trial' };
@@ -76,7 +76,7 @@ function PracticePicker(): ReactNode {
 export function EnterResultsScreen({
   route,
 }: StaticScreenProps<{ view?: keyof typeof VIEW_LABELS } | undefined>): ReactNode {
-  const view = route.params?.view === 'practice' ? 'practice' : 'athlete';
+  const view = parseView(VIEW_LABELS, route.params?.view);
   return (
     <>
       <ViewSwitcher labels={VIEW_LABELS} view={view} />

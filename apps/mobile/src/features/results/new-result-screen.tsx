@@ -1,11 +1,10 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { AthleteHistory } from '@runclub/contract/features/results';
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { useBackendQuery } from '../../backend/use-backend-query';
 import { useToday } from '../../backend/use-club-clock';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
-import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { ResultFields } from './result-fields';
 import { useResultToast } from './use-result-toast';
@@ -29,20 +28,9 @@ function NewResultForm({ history }: { history: AthleteHistory }): ReactNode {
   });
 
   return (
-    <Screen
-      footer={
-        <Button
-          label="Save result"
-          variant="primary"
-          onPress={form.submit}
-          isBusy={form.isSubmitting}
-        />
-      }
-    >
-      <FormProvider {...form}>
-        <ResultFields history={history} />
-      </FormProvider>
-    </Screen>
+    <FormScreen form={form} submitLabel="Save result">
+      <ResultFields history={history} />
+    </FormScreen>
   );
 }
 

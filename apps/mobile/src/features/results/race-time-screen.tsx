@@ -9,14 +9,14 @@ import {
 } from '@runclub/domain/race-time';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { FormProvider, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useAccount } from '../../backend/session';
 import { useBackendQuery } from '../../backend/use-backend-query';
 import { useToday } from '../../backend/use-club-clock';
 import { DateTimeField } from '../../forms/fields';
+import { FormScreen } from '../../forms/form-screen';
 import { useBackendForm } from '../../forms/use-backend-form';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { CheckboxRow } from '../../ui/checkbox';
 import { Screen } from '../../ui/screen';
 import { AthleteHeading } from '../athletes/athlete-heading';
@@ -53,20 +53,9 @@ function RaceTimeForm({ athlete }: { athlete: Athlete }): ReactNode {
   const saveLabel = equivalent ? `Use 5K equivalent ${formatDuration(equivalent.timeSec)}` : 'Save';
 
   return (
-    <Screen
-      footer={
-        <Button
-          label={saveLabel}
-          variant="primary"
-          onPress={form.submit}
-          isBusy={form.isSubmitting}
-        />
-      }
-    >
+    <FormScreen form={form} submitLabel={saveLabel}>
       <AthleteHeading name={athlete.name} detail={describePaceTime(athlete.raceTime)} />
-      <FormProvider {...form}>
-        <RaceTimeFields />
-      </FormProvider>
+      <RaceTimeFields />
       {equivalent && (
         <Banner
           tone="accent"
@@ -89,7 +78,7 @@ function RaceTimeForm({ athlete }: { athlete: Athlete }): ReactNode {
         />
       )}
       {paceTime && checkPaceTime(paceTime) === null && <PaceTable raceTime={paceTime} />}
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../backend/session';
 import { useBackendQuery } from '../../backend/use-backend-query';
-import { ViewSwitcher } from '../../ui/view-switcher';
+import { parseView, ViewSwitcher } from '../../ui/view-switcher';
 import { ThreadList } from '../chat/thread-list';
 import { WallFeed } from './wall-feed';
 
@@ -19,17 +19,15 @@ export function CommunityScreen({
   );
   if (!readChat) return <WallFeed />;
 
-  const view = route.params?.view === 'chats' ? 'chats' : 'wall';
   const unreadCount = threadQuery.data?.threads.reduce(
     (sum, thread) => sum + thread.unreadCount,
     0,
   );
+  const labels = { wall: 'Wall', chats: unreadCount ? `Chats (${unreadCount})` : 'Chats' };
+  const view = parseView(labels, route.params?.view);
   return (
     <>
-      <ViewSwitcher
-        labels={{ wall: 'Wall', chats: unreadCount ? `Chats (${unreadCount})` : 'Chats' }}
-        view={view}
-      />
+      <ViewSwitcher labels={labels} view={view} />
       {view === 'chats' ? <ThreadList query={threadQuery} /> : <WallFeed />}
     </>
   );

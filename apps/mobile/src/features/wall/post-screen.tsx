@@ -75,10 +75,7 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
 
   const { post, comments = [] } = query.data ?? {};
   const footer = permissions.writeWall ? (
-    <ReplyBox
-      label="Add a comment"
-      onSend={(reply) => addComment.mutateAsync({ postId, ...reply })}
-    />
+    <ReplyBox label="Add a comment" onSend={(text) => addComment.mutateAsync({ postId, text })} />
   ) : (
     <SuspendedBanner />
   );

@@ -2,9 +2,9 @@ import { ApiError } from '@runclub/contract/errors';
 import { type Photo, PHOTOS_PATH } from '@runclub/contract/features/wall';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
+import { createRequestId } from '../../backend/request-id';
 import { useApi } from '../../backend/session';
 import { useBackendMutation } from '../../backend/use-backend-mutation';
-import { createRequestId } from '../content/request-id';
 import type { Attachment } from './use-attachments';
 
 interface Draft {

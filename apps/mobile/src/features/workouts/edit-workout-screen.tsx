@@ -10,10 +10,10 @@ export function EditWorkoutScreen({ route }: StaticScreenProps<{ workoutId: stri
   const source = useQuerySnapshot(useBackendQuery('getWorkout', { workoutId }));
   if (!source.data) return <Screen query={source} />;
 
-  const { title, weekStart, date, steps, practiceIds, program } = source.data;
+  const { revision, title, weekStart, date, steps, practiceIds, program } = source.data;
   return (
     <WorkoutForm
-      defaultValues={{ workoutId, title, weekStart, date, steps, practiceIds, program }}
+      defaultValues={{ workoutId, revision, title, weekStart, date, steps, practiceIds, program }}
     />
   );
 }

@@ -1,31 +1,29 @@
 import { requirePermission } from '../../navigation/conditions';
 import { deferScreen } from '../../navigation/defer-screen';
 
-const useIsCoach = requirePermission('coach');
-
 export const workoutRoutes = {
   WorkoutPlanner: {
     screen: deferScreen('WorkoutPlannerScreen'),
     linking: 'coach/workouts',
     options: { title: 'Workouts' },
-    if: useIsCoach,
+    if: requirePermission('coach'),
   },
   NewWorkout: {
     screen: deferScreen('NewWorkoutScreen'),
     linking: 'coach/workouts/new',
     options: { title: 'New workout' },
-    if: useIsCoach,
+    if: requirePermission('coach'),
   },
   EditWorkout: {
     screen: deferScreen('EditWorkoutScreen'),
     linking: 'coach/workouts/:workoutId',
     options: { title: 'Edit workout' },
-    if: useIsCoach,
+    if: requirePermission('coach'),
   },
   PracticeWorkout: {
     screen: deferScreen('PracticeWorkoutScreen'),
     linking: 'practices/:practiceId/workout',
     options: { title: 'Practice workout' },
-    if: useIsCoach,
+    if: requirePermission('coach'),
   },
 };

@@ -5,9 +5,9 @@ import { formatStep, groupSteps, MAX_STEP_COUNT, type WorkoutStep } from '@runcl
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { TextField } from '../../forms/fields';
+import { SubmitButton } from '../../forms/form-screen';
 import { SortableList } from '../../forms/sortable-list';
 import { useBackendForm } from '../../forms/use-backend-form';
-import { Button } from '../../ui/button';
 import type { ListRowProps } from '../../ui/list-row';
 import { ScreenFrame } from '../../ui/screen';
 import { StepEditor, suggestNextStep } from './step-editor';
@@ -44,16 +44,7 @@ export function WorkoutForm({ defaultValues }: { defaultValues: Input<'saveWorko
   const steps = stepArray.fields;
 
   return (
-    <ScreenFrame
-      footer={
-        <Button
-          label="Save workout"
-          variant="primary"
-          onPress={form.submit}
-          isBusy={form.isSubmitting}
-        />
-      }
-    >
+    <ScreenFrame footer={<SubmitButton form={form} label="Save workout" />}>
       <SortableList<WorkoutStep>
         title="Steps"
         noun="step"
