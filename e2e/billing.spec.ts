@@ -18,7 +18,7 @@ async function completePaymentPages(page: Page, outcome: string) {
 test('a trial member pays and becomes active', async ({ page, club }) => {
   await openAs(page, await addPayer(club, { plan: 'trial' }));
 
-  await clickButton(page, 'Join');
+  await clickButton(page, 'See plans');
   await clickButton(page, 'Pay $30.00');
   await completePaymentPages(page, 'Succeed');
 

@@ -68,12 +68,12 @@ export function ChoiceField<Values extends FieldValues>({
   name,
   label,
   hint,
-  options,
-}: FieldProps<Values> & { options: Option<string | number>[] }): ReactNode {
+  ...chipsProps
+}: FieldProps<Values> & { options: Option<string | number>[]; fill?: boolean }): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <Chips label={label} options={options} value={field.value} onChange={field.onChange} />
+      <Chips {...chipsProps} label={label} value={field.value} onChange={field.onChange} />
     </Field>
   );
 }

@@ -19,6 +19,8 @@ function SideRailLayout({ state, children }: LayoutProps): ReactNode {
   const isWide = useIsWideWindow();
   const { account } = useSession();
   const tabsRoute = state.routes.find((route) => route.name === 'Tabs');
+  // A screen that was opened by its address belongs to no tab.
+  const defaultTabName = state.index === 0 ? 'Home' : undefined;
 
   return (
     <View style={styles.layout}>
@@ -29,7 +31,7 @@ function SideRailLayout({ state, children }: LayoutProps): ReactNode {
           </Text>
           <TabButtons
             orientation="vertical"
-            selectedName={getFocusedRouteNameFromRoute(tabsRoute) ?? 'Home'}
+            selectedName={getFocusedRouteNameFromRoute(tabsRoute) ?? defaultTabName}
           />
         </View>
       )}

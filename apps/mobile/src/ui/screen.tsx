@@ -20,7 +20,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type QueryState, QueryStatus } from './query-status';
-import { columnWidths, createThemedStyles, space } from './theme';
+import { columnWidths, createThemedStyles, space, useIsWideWindow } from './theme';
 
 export type ColumnWidth = keyof typeof columnWidths;
 
@@ -99,6 +99,8 @@ export function Screen({
   skeletonHeights,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
+  // In a wide window, a short form's button follows its fields. Loading content would move it.
+  const fitsContent = useIsWideWindow() && Boolean(footer) && !query;
   return (
     <ScreenFrame footer={footer}>
       <ScrollView
@@ -106,6 +108,7 @@ export function Screen({
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(query)}
+        style={fitsContent && styles.fitted}
         contentContainerStyle={[getColumnStyle(width), styles.content]}
       >
         {header}
@@ -118,6 +121,7 @@ export function Screen({
 
 const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
+  fitted: { flexGrow: 0 },
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
   footer: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.divider },
   footerContent: { gap: space.sm, paddingVertical: space.md },

@@ -42,5 +42,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: space.xs,
     borderColor: colors.mutedTint,
   },
-  selected: { backgroundColor: colors.card },
+  selected: { backgroundColor: colors.raised },
 }));

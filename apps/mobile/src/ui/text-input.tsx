@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
   View,
@@ -69,7 +70,14 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: FONT_FAMILY,
     fontSize: textVariants.body.fontSize,
   },
-  multiline: { minHeight: 2 * MIN_TOUCH_SIZE, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 2 * MIN_TOUCH_SIZE,
+    textAlignVertical: 'top',
+    // A native multiline input grows with its text; a textarea has to be told to.
+    ...Platform.select({
+      web: { fieldSizing: 'content', lineHeight: textVariants.body.lineHeight },
+    }),
+  },
   search: { paddingLeft: space.xxl + space.sm },
   searchIcon: {
     position: 'absolute',

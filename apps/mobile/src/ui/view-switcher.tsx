@@ -2,13 +2,14 @@ import { type NavigationProp, type ParamListBase, useNavigation } from '@react-n
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { listOptions } from './option';
-import { getColumnStyle } from './screen';
+import { type ColumnWidth, getColumnStyle } from './screen';
 import { SegmentedControl } from './segmented-control';
 import { space } from './theme';
 
 interface ViewSwitcherProps<Name extends string> {
   labels: Record<Name, string>;
   view: Name;
+  width?: ColumnWidth;
 }
 
 /** A param comes from the address, so it can hold anything. The default is the first view. */
@@ -24,10 +25,11 @@ export function parseView<Name extends string>(
 export function ViewSwitcher<Name extends string>({
   labels,
   view,
+  width,
 }: ViewSwitcherProps<Name>): ReactNode {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   return (
-    <View style={[getColumnStyle(), { paddingVertical: space.sm }]}>
+    <View style={[getColumnStyle(width), { paddingVertical: space.sm }]}>
       <SegmentedControl
         label="View"
         options={listOptions(labels)}

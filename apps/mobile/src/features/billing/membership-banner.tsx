@@ -13,7 +13,7 @@ const PROMPTS: Record<PromptedStatus, { tone: Tone; message: string; label: stri
   trial: {
     tone: 'accent',
     message: 'Your free week starts with the first practice that you book.',
-    label: 'Join',
+    label: 'See plans',
   },
   pastDue: {
     tone: 'danger',

@@ -93,6 +93,7 @@ function PricesForm({ priceList }: { priceList: PriceList }): ReactNode {
             name={`${plan}.periodMonths`}
             label="Renews every"
             options={PERIOD_OPTIONS}
+            fill
           />
         </Card>
       ))}

@@ -71,6 +71,7 @@ function RecordPaymentForm({ memberId, billing }: MemberBillingProps): ReactNode
         label="Pays for one"
         hint="Counted from the renewal date of an active or past-due membership, otherwise from today."
         options={PERIOD_OPTIONS}
+        fill
       />
     </FormScreen>
   );

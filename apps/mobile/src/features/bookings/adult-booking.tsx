@@ -3,6 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Text } from '../../ui/text';
 import { formatWaitlistPosition } from '../waitlist/waitlist-text';
 import { getDisabledReason } from './booking-options';
 import { RemedyButton } from './remedy-button';
@@ -31,7 +32,8 @@ export function AdultBooking({ practice, option }: BookingProps): ReactNode {
     );
   }
 
-  const isWaitingForSpot = waitlistPosition !== null && option.refusal?.code === 'practiceFull';
+  const isFull = option.refusal?.code === 'practiceFull';
+  const isWaitingForSpot = waitlistPosition !== null && isFull;
   return (
     <>
       {waitlistPosition !== null && (
@@ -50,6 +52,11 @@ export function AdultBooking({ practice, option }: BookingProps): ReactNode {
           isBusy={actions.isBooking || actions.isChangingWaitlist}
           disabledReason={getDisabledReason(option)}
         />
+      )}
+      {isFull && !isWaitingForSpot && (
+        <Text variant="detail" color="muted" align="center">
+          If no spot has opened, you can join the waitlist.
+        </Text>
       )}
       <RemedyButton options={[option]} />
     </>

@@ -11,13 +11,7 @@ import { Field } from '../../ui/field';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { TextInput } from '../../ui/text-input';
-import {
-  createThemedStyles,
-  MIN_TOUCH_SIZE,
-  radius,
-  textVariants,
-  useColors,
-} from '../../ui/theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, radius, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 interface ReplyBoxProps {
@@ -101,10 +95,6 @@ const useStyles = createThemedStyles((colors) => ({
   input: {
     minHeight: MIN_TOUCH_SIZE,
     maxHeight: 3 * MIN_TOUCH_SIZE,
-    // A native multiline input grows with its text; a textarea has to be told to.
-    ...Platform.select({
-      web: { fieldSizing: 'content', lineHeight: textVariants.body.lineHeight },
-    }),
   },
   sendButton: {
     width: MIN_TOUCH_SIZE,

@@ -39,7 +39,6 @@ function AnnouncementForm({ practice }: { practice?: PracticeSummary }): ReactNo
         label="Message"
         hint="Shows on Home, and goes out by push or email. Leave children’s names out."
         multiline
-        numberOfLines={6}
       />
     </FormScreen>
   );

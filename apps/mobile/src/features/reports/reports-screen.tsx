@@ -35,7 +35,7 @@ export function ReportsScreen({ route }: StaticScreenProps<ReportsParams | undef
 
   return (
     <>
-      <ViewSwitcher labels={VIEW_LABELS} view={view} />
+      <ViewSwitcher labels={VIEW_LABELS} view={view} width="wide" />
       <Report range={range} rangePicker={<RangePicker range={range} onChange={setRange} />} />
     </>
   );

@@ -82,6 +82,7 @@ export function WorkoutAssignment({ control, workoutId }: WorkoutAssignmentProps
       <Section title="When">
         <WeekSwitcher weekStart={weekStart.value} onChange={changeWeek} />
         <Chips
+          fill
           label="Day"
           options={listDayOptions(weekStart.value)}
           value={date.value ?? ANY_DAY}

@@ -9,7 +9,7 @@ export function ZoneDot({ zone }: { zone: Zone | null }): ReactNode {
   const colors = useColors();
   const zoneColors = useZoneColors();
   return (
-    <View style={[styles.dot, { backgroundColor: zone ? zoneColors[zone] : colors.divider }]} />
+    <View style={[styles.dot, { backgroundColor: zone ? zoneColors[zone] : colors.outline }]} />
   );
 }
 
