@@ -3,8 +3,14 @@ import sharp, { type OutputInfo } from 'sharp';
 import { InvalidInput } from '../../http/refusal';
 import type { PhotoVariant } from './photo-files';
 
+// No image is processed twice, so libvips' operation cache would only hold memory.
+sharp.cache(false);
+
 const PREVIEW_LONG_EDGE_PX = 800;
 const MAX_MEGAPIXELS = 50;
+
+/** Optimized and progressive coding each buffer the whole image, which raises the server's memory. */
+const JPEG_OPTIONS = { quality: 82, optimiseCoding: false };
 
 /** The leading bytes of JPEG, PNG and WebP, in hex. sharp would also parse SVG, GIF and TIFF. */
 const SIGNATURE_PATTERN = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
@@ -25,7 +31,7 @@ function encodeJpeg(file: Buffer, longEdgePx: number): Promise<{ data: Buffer; i
     .autoOrient()
     .resize(longEdgePx, longEdgePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 82, progressive: true })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer({ resolveWithObject: true })
     .catch(refuseCorruptFile);
 }
