@@ -60,6 +60,14 @@ test('an untouched page switches to a new release by itself', async ({ page, web
   await expectNextRelease(page);
 });
 
+test('a page that is opened after a release switches to it', async ({ page, webDirectory }) => {
+  await publishRelease(webDirectory);
+
+  await page.reload();
+
+  await expectNextRelease(page);
+});
+
 test('a new release waits until the typed text is gone', async ({ page, webDirectory }) => {
   await clickButton(page, 'Sign in');
   await page.getByLabel('Email').fill('half.typed@');

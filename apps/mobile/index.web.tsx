@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { createBrowserDevice } from './device/browser';
 import { registerServiceWorker } from './device/browser/service-worker';
 import { ToastHost } from './device/browser/toast';
@@ -19,5 +20,7 @@ function Root(): ReactNode {
   );
 }
 
+// On by default only on phones. Without it, the keyboard reaches the tabs that are not showing.
+enableScreens();
 registerRootComponent(Root);
 registerServiceWorker();

@@ -13,7 +13,7 @@ export async function openAs(page: Page, user: { token: string }, path = '/') {
 
 /** Ignores the screens that stay mounted beneath the current one. */
 export function getVisibleText(scope: Page | Locator, text: string | RegExp) {
-  return scope.getByText(text).and(scope.locator(':visible:not([aria-hidden=true] *)'));
+  return scope.getByText(text).filter({ visible: true });
 }
 
 export function clickButton(scope: Page | Locator, name: string | RegExp) {
