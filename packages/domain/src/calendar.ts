@@ -1,7 +1,6 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { lightFormat } from 'date-fns/lightFormat';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 /** A date with no time zone, as `YYYY-MM-DD`. String order equals date order. */
@@ -20,7 +19,7 @@ export function parseCalendarDate(date: CalendarDate): Date {
 
 /** The inverse of `parseCalendarDate`. */
 export function serializeCalendarDate(utcDate: Date | number): CalendarDate {
-  return lightFormat(new UTCDateMini(utcDate), 'yyyy-MM-dd');
+  return new Date(utcDate).toISOString().slice(0, 10);
 }
 
 export function isCalendarDate(value: string): boolean {

@@ -16,11 +16,11 @@ type Verifier = (token: string) => TokenClaims;
 
 const verifiers = new WeakMap<Settings, Verifier>();
 
-/** Creating a verifier costs more than verifying a token. */
+/** One verifier caches the signatures that it has checked. The session is still read each time. */
 function getVerifier(settings: Settings): Verifier {
   const verifier =
     verifiers.get(settings) ??
-    createVerifier({ key: settings.sessionSecret, algorithms: ['HS256'] });
+    createVerifier({ key: settings.sessionSecret, algorithms: ['HS256'], cache: true });
   verifiers.set(settings, verifier);
   return verifier;
 }
