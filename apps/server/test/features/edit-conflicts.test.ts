@@ -51,3 +51,26 @@ describe.each(Object.entries(RECORDS))('%s', (name, addRecord) => {
     expect((await load()).title).toBe('Mine');
   });
 });
+
+describe('a workout edit that began before assignWorkout', () => {
+  async function arrangeOpenEdit(club) {
+    const coach = await club.addUser({ role: 'coach' });
+    const assignedId = await club.addPractice();
+    const workoutId = await club.addWorkout({ practiceId: assignedId });
+    const loaded = await coach.call('getWorkout', { workoutId });
+    const save = () => coach.call('saveWorkout', { ...loaded, workoutId });
+    return { coach, assignedId, workoutId, save };
+  }
+
+  test('is refused if the workout gained a practice', async ({ club }) => {
+    const { coach, workoutId, save } = await arrangeOpenEdit(club);
+    await coach.call('assignWorkout', { practiceId: await club.addPractice(), workoutId });
+    await expect(save()).rejects.toMatchObject({ code: 'editConflict' });
+  });
+
+  test('is refused if the workout lost a practice', async ({ club }) => {
+    const { coach, assignedId, save } = await arrangeOpenEdit(club);
+    await coach.call('assignWorkout', { practiceId: assignedId, workoutId: null });
+    await expect(save()).rejects.toMatchObject({ code: 'editConflict' });
+  });
+});
