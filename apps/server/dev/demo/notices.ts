@@ -1,6 +1,8 @@
 import { subHours } from 'date-fns/subHours';
+import { sql } from 'kysely';
 import type { Context } from '../../src/context';
 import { createAnnouncement } from '../../src/features/notices/create-announcement';
+import { deliverNoticesJob } from '../../src/features/notices/delivery-jobs';
 import type { DemoPeople } from './people';
 
 export async function seedNotices(context: Context, { admin, coach }: DemoPeople): Promise<void> {
@@ -24,4 +26,9 @@ export async function seedNotices(context: Context, { admin, coach }: DemoPeople
       text: 'The meadow is muddy, so pack dry socks. Pick-up is at the east parking lot.',
     },
   );
+
+  // These are days old, and mailing them now would bury the dev server's instructions.
+  const jobIds = sql`array(
+    select id from graphile_worker.jobs where task_identifier = ${deliverNoticesJob.name})`;
+  await sql`select from graphile_worker.complete_jobs(${jobIds})`.execute(db);
 }
