@@ -34,7 +34,13 @@ export const test = browserTest.extend<DevelopmentFixtures>({
       const port = await getPort({ host: '127.0.0.1' });
       const child = spawnNode(['--import', import.meta.resolve('tsx'), DEV_ENTRY], {
         cwd: directory,
-        env: { ...process.env, DATABASE_URL: databaseUrl, PORT: String(port) },
+        // Playwright sets FORCE_COLOR, which makes Node.js print a warning if NO_COLOR is set too.
+        env: {
+          ...process.env,
+          FORCE_COLOR: undefined,
+          DATABASE_URL: databaseUrl,
+          PORT: String(port),
+        },
       });
       processes.push(child);
       return { ...child, url: `http://localhost:${port}` };
